@@ -1,0 +1,12 @@
+package: openapi
+output: openapi.gen.go
+generate:
+  models: true
+  gin-server: true
+  strict-server: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  nullable-type: true
+  skip-prune: true
