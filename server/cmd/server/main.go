@@ -1,0 +1,67 @@
+// Command server is the production entry point of the Avens API.
+package main
+
+import (
+	"context"
+	"log/slog"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/jonboulle/clockwork"
+	"golang.org/x/crypto/bcrypt"
+
+	"avens/server/internal/app"
+	"avens/server/internal/auth"
+	"avens/server/internal/config"
+	"avens/server/internal/mail"
+	"avens/server/internal/postgres"
+)
+
+func main() {
+	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
+	if err := run(logger); err != nil {
+		logger.Error("server stopped", "error", err)
+		os.Exit(1)
+	}
+}
+
+func run(logger *slog.Logger) error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	settings, err := config.ParseEnvironment(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
+	mailer, err := mail.NewSMTPMailer(settings.SMTP)
+	if err != nil {
+		return err
+	}
+	pool, err := postgres.OpenPool(ctx, settings.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+	if err := postgres.ApplyMigrations(settings.DatabaseURL); err != nil {
+		return err
+	}
+
+	application, err := app.New(app.Dependencies{
+		Pool:                pool,
+		Clock:               clockwork.NewRealClock(),
+		Logger:              logger,
+		Mailer:              mailer,
+		GenerateCode:        auth.GenerateRandomCode,
+		BcryptCost:          bcrypt.DefaultCost,
+		RateLimitMultiplier: 1,
+		SessionSecret:       []byte(settings.SessionSecret),
+		TrustedProxies:      settings.TrustedProxies,
+		TURN:                settings.TURN,
+	})
+	if err != nil {
+		return err
+	}
+	return application.ListenAndServe(ctx, settings.HTTPAddress)
+}

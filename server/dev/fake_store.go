@@ -1,0 +1,31 @@
+package main
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"avens/server/internal/openapi"
+	"avens/server/internal/problem"
+	"avens/server/internal/subscription"
+)
+
+// fakeStore reads the status from the receipt and gives each user her own purchase.
+type fakeStore struct{}
+
+func (fakeStore) VerifyReceipt(_ context.Context, userID uuid.UUID, receipt string) (subscription.Purchase, error) {
+	purchase := subscription.Purchase{ID: userID.String(), ProductID: "avens_plus_monthly"}
+	now := time.Now()
+	switch receipt {
+	case "dev:active":
+		purchase.Status, purchase.ExpiresAt = openapi.SubscriptionStatusActive, now.AddDate(0, 1, 0)
+	case "dev:grace":
+		purchase.Status, purchase.ExpiresAt = openapi.SubscriptionStatusGrace, now.AddDate(0, 0, 6)
+	case "dev:expired":
+		purchase.Status, purchase.ExpiresAt = openapi.SubscriptionStatusExpired, now
+	default:
+		return purchase, problem.New(openapi.ErrorCodeInvalidReceipt, "expected receipt dev:active, dev:grace or dev:expired")
+	}
+	return purchase, nil
+}

@@ -1,0 +1,13 @@
+// Package quiz grades quizzes and awards points and badges.
+package quiz
+
+import (
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jonboulle/clockwork"
+)
+
+// Service holds the dependencies of the package.
+type Service struct {
+	Pool  *pgxpool.Pool
+	Clock clockwork.Clock
+}

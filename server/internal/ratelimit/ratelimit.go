@@ -1,0 +1,67 @@
+// Package ratelimit counts requests in PostgreSQL, so that replicas share each limit.
+package ratelimit
+
+import (
+	"context"
+	"crypto/sha256"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jonboulle/clockwork"
+
+	"avens/server/internal/jobs"
+	"avens/server/internal/openapi"
+	"avens/server/internal/problem"
+)
+
+// Limit allows Subject a number of requests in a window that starts with the first of them.
+type Limit struct {
+	Name     string
+	Subject  string
+	MaxCount int
+	Window   time.Duration
+}
+
+// Limiter enforces limits.
+type Limiter struct {
+	Pool  *pgxpool.Pool
+	Clock clockwork.Clock
+	// Multiplier scales every MaxCount.
+	Multiplier int
+}
+
+// CountRequest counts one request against every limit, or against none if any is exhausted.
+func (l *Limiter) CountRequest(ctx context.Context, limits ...Limit) error {
+	now := l.Clock.Now()
+	return pgx.BeginFunc(ctx, l.Pool, func(tx pgx.Tx) error {
+		for _, limit := range limits {
+			keyHash := sha256.Sum256([]byte(limit.Name + ":" + limit.Subject))
+			tag, err := tx.Exec(ctx, `
+				INSERT INTO rate_limits AS r (key_hash, request_count, window_ends_at) VALUES ($1, 1, $3)
+				ON CONFLICT (key_hash) DO UPDATE SET
+					request_count = CASE WHEN r.window_ends_at <= $2 THEN 1 ELSE r.request_count + 1 END,
+					window_ends_at = CASE WHEN r.window_ends_at <= $2 THEN $3 ELSE r.window_ends_at END
+				WHERE r.window_ends_at <= $2 OR r.request_count < $4`,
+				keyHash[:], now, now.Add(limit.Window), limit.MaxCount*l.Multiplier)
+			if err != nil {
+				return fmt.Errorf("count request against limit %s: %w", limit.Name, err)
+			}
+			if tag.RowsAffected() == 0 {
+				return problem.New(openapi.ErrorCodeRateLimited, "limit %s is exhausted", limit.Name)
+			}
+		}
+		return nil
+	})
+}
+
+// ListJobs returns the limiter's periodic work.
+func (l *Limiter) ListJobs() []jobs.Job {
+	return []jobs.Job{{Name: "delete_ended_rate_windows", Schedule: "@every 10m", Run: l.deleteEndedWindows}}
+}
+
+func (l *Limiter) deleteEndedWindows(ctx context.Context) error {
+	_, err := l.Pool.Exec(ctx, `DELETE FROM rate_limits WHERE window_ends_at <= $1`, l.Clock.Now())
+	return err
+}

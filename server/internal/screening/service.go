@@ -1,0 +1,13 @@
+// Package screening serves questionnaires, scores their answers and selects advice.
+package screening
+
+import (
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jonboulle/clockwork"
+)
+
+// Service holds the dependencies of screening.
+type Service struct {
+	Pool  *pgxpool.Pool
+	Clock clockwork.Clock
+}
