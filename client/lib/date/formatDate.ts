@@ -1,0 +1,41 @@
+import { parseISO } from 'date-fns/parseISO';
+
+const OPTIONS_BY_STYLE = {
+  /** 20 January 2027 */
+  full: { day: 'numeric', month: 'long', year: 'numeric' },
+  /** 20 Jan 2027 */
+  short: { day: 'numeric', month: 'short', year: 'numeric' },
+  /** Wednesday 20 January */
+  weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** 20 January */
+  dayMonth: { day: 'numeric', month: 'long' },
+  /** 20 Jan */
+  dayShortMonth: { day: 'numeric', month: 'short' },
+  monthYear: { month: 'long', year: 'numeric' },
+  month: { month: 'long' },
+  shortMonth: { month: 'short' },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+  narrowWeekday: { weekday: 'narrow' },
+  time: { timeStyle: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof OPTIONS_BY_STYLE;
+
+// Constructing a formatter costs far more than using one, and a month grid formats 31 dates.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+/** Formats a Date, a timestamp or a calendar date, in `timeZone` or else the device's. */
+export function formatDate(
+  value: Date | string,
+  style: DateStyle,
+  locale: string,
+  timeZone?: string,
+): string {
+  const key = `${style} ${locale} ${timeZone} ${new Date().getTimezoneOffset()}`;
+  const formatter =
+    formatters.get(key) ??
+    new Intl.DateTimeFormat(locale, { ...OPTIONS_BY_STYLE[style], timeZone });
+  formatters.set(key, formatter);
+  return formatter.format(typeof value === 'string' ? parseISO(value) : value);
+}

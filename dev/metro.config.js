@@ -1,0 +1,5 @@
+/* global __dirname */
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
