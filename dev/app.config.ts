@@ -1,8 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
-import productionConfig from '../app.config.ts';
+import production from '../app.json';
 
-const { name, slug, version, orientation, userInterfaceStyle, experiments } = productionConfig;
+const { name, slug, version, orientation, userInterfaceStyle, experiments } = production.expo;
 
 const config: ExpoConfig = {
   name,
