@@ -1,0 +1,1 @@
+DROP TABLE apple_revocations, apple_identities, apple_nonces;
