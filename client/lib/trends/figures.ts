@@ -1,0 +1,56 @@
+import { isLoggedDay } from '@/lib/cycle/loggedDay';
+import { calculateMean } from '@/lib/math/calculateMean';
+import type { CalendarDate, CycleDay } from '@/services/api/generated';
+
+export const TREND_DAY_COUNT = 90;
+/** The fewest logged days behind an average, a share or a chart. */
+export const MIN_LOGGED_DAY_COUNT = 3;
+
+/** A result with the number of logged days it rests on. */
+export type Figure<Value> =
+  | { hasEnoughData: true; loggedDayCount: number; value: Value }
+  | { hasEnoughData: false; loggedDayCount: number; requiredDayCount: number };
+
+export function createFigure<Value>(
+  loggedDayCount: number,
+  requiredDayCount: number,
+  calculateValue: () => Value,
+): Figure<Value> {
+  return loggedDayCount >= requiredDayCount
+    ? { hasEnoughData: true, loggedDayCount, value: calculateValue() }
+    : { hasEnoughData: false, loggedDayCount, requiredDayCount };
+}
+
+/** Both bounds are inclusive. */
+export function selectLoggedDays(
+  cycleDays: readonly CycleDay[],
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): CycleDay[] {
+  return cycleDays.filter(
+    (day) => day.date >= startDate && day.date <= endDate && isLoggedDay(day),
+  );
+}
+
+/** Rounded to one decimal. Rests on the days that have a pain level. */
+export function calculateAveragePain(
+  cycleDays: readonly CycleDay[],
+  requiredDayCount: number = MIN_LOGGED_DAY_COUNT,
+): Figure<number> {
+  const painLevels = cycleDays.flatMap((day) => day.pain ?? []);
+  return createFigure(
+    painLevels.length,
+    requiredDayCount,
+    () => Math.round(calculateMean(painLevels) * 10) / 10,
+  );
+}
+
+/** Rests on the days that have an `activityImpact`. A count is exact, so one day is enough. */
+export function countMissedDays(cycleDays: readonly CycleDay[]): Figure<number> {
+  const impacts = cycleDays.flatMap((day) => day.activityImpact ?? []);
+  return createFigure(
+    impacts.length,
+    1,
+    () => impacts.filter((impact) => impact === 'missed').length,
+  );
+}
