@@ -51,7 +51,7 @@ func (s *Service) loadAppointment(ctx context.Context, db postgres.Querier, user
 		return openapi.Appointment{}, err
 	}
 	if len(appointments) == 0 {
-		return openapi.Appointment{}, problem.New(openapi.ErrorCodeNotFound, "appointment %s does not exist", appointmentID)
+		return openapi.Appointment{}, newNotFoundError(appointmentID)
 	}
 	return appointments[0], nil
 }
@@ -82,4 +82,8 @@ func (s *Service) queryAppointments(ctx context.Context, db postgres.Querier, us
 		appointment.JoinClosesAt = appointment.StartsAt.Add(JoinClosesAfter)
 	}
 	return appointments, nil
+}
+
+func newNotFoundError(appointmentID uuid.UUID) error {
+	return problem.New(openapi.ErrorCodeNotFound, "appointment %s does not exist", appointmentID)
 }

@@ -1,4 +1,7 @@
 // Package booking manages centres, slots and appointments.
+//
+// A patient's user row guards her appointment count, and a midwife's guards her slots and
+// appointments. Every transaction locks in the same order: patient, midwives by id, slot.
 package booking
 
 import (
@@ -27,5 +30,8 @@ type Service struct {
 
 // ListJobs returns the package's periodic work.
 func (s *Service) ListJobs() []jobs.Job {
-	return nil
+	return []jobs.Job{
+		{Name: "release_expired_holds", Schedule: "@every 1m", Run: s.releaseExpiredHolds},
+		{Name: "send_booking_notices", Schedule: "@every 15s", Run: s.sendNotices},
+	}
 }

@@ -23,5 +23,5 @@ type Service struct {
 
 // ListJobs returns the package's periodic work.
 func (s *Service) ListJobs() []jobs.Job {
-	return nil
+	return []jobs.Job{{Name: "erase_deleted_users", Schedule: "@hourly", Run: s.eraseDeletedUsers}}
 }

@@ -1,0 +1,73 @@
+package booking
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"avens/server/internal/openapi"
+	"avens/server/internal/problem"
+)
+
+// CancelAppointment cancels as either participant. A repeated request changes nothing.
+func (s *Service) CancelAppointment(ctx context.Context, userID, appointmentID uuid.UUID) (openapi.Appointment, error) {
+	return s.changeAppointment(ctx, userID, appointmentID, nil, func(tx pgx.Tx, current openapi.Appointment) error {
+		now := s.Clock.Now()
+		switch {
+		case current.Status == openapi.AppointmentStatusCancelled:
+			return nil
+		case current.Status != openapi.AppointmentStatusBooked:
+			return newNotBookedError(current)
+		case userID == current.PatientID && now.After(current.CancelDeadline):
+			return newDeadlineError(current)
+		default:
+			return cancelBookedAppointment(ctx, tx, userID, current, now)
+		}
+	})
+}
+
+// ClearFutureSchedule cancels the user's future appointments regardless of their deadlines, and
+// removes her future slots if she is a midwife. The caller holds the user's lock.
+func (s *Service) ClearFutureSchedule(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
+	now := s.Clock.Now()
+	err := lockMidwives(ctx, tx, `SELECT midwife_id FROM appointments WHERE patient_id = $1 AND status = 'booked'`, userID)
+	if err != nil {
+		return err
+	}
+	appointments, err := s.queryAppointments(ctx, tx, userID, `a.status = 'booked' AND a.starts_at > $3`, now)
+	if err != nil {
+		return err
+	}
+	for _, appointment := range appointments {
+		if err := cancelBookedAppointment(ctx, tx, userID, appointment, now); err != nil {
+			return err
+		}
+	}
+	return removeSlots(ctx, tx, `midwife_id = $1 AND starts_at > $2`, userID, now)
+}
+
+// cancelBookedAppointment reopens the slot when userID is the patient, and removes it when she is
+// the midwife, who is no longer available at that time.
+func cancelBookedAppointment(ctx context.Context, tx pgx.Tx, userID uuid.UUID, appointment openapi.Appointment, now time.Time) error {
+	cancelledBy, otherPartyID, releaseSlots := openapi.RolePatient, appointment.MidwifeID, reopenSlots
+	if userID == appointment.MidwifeID {
+		cancelledBy, otherPartyID, releaseSlots = openapi.RoleMidwife, appointment.PatientID, removeSlots
+	}
+	_, err := tx.Exec(ctx, `UPDATE appointments SET status = 'cancelled', cancelled_by = $2 WHERE id = $1`, appointment.ID, cancelledBy)
+	if err != nil {
+		return err
+	}
+	if err := releaseSlots(ctx, tx, `id = $1`, appointment.SlotID); err != nil {
+		return err
+	}
+	if err := enqueueNotice(ctx, tx, otherPartyID, noticeCancelled, now); err != nil {
+		return err
+	}
+	return publishAppointmentChange(ctx, tx, appointment.ID, appointment.PatientID, appointment.MidwifeID)
+}
+
+func newDeadlineError(appointment openapi.Appointment) error {
+	return problem.New(openapi.ErrorCodeCancelDeadlinePassed, "cancelDeadline was %s", appointment.CancelDeadline.Format(time.RFC3339))
+}
