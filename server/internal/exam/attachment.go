@@ -1,0 +1,80 @@
+package exam
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"fmt"
+	"io"
+	"net/http"
+	"path"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"avens/server/internal/openapi"
+	"avens/server/internal/problem"
+)
+
+const (
+	maxAttachmentBytes = 10 << 20
+	// maxFileNameBytes leaves room for an extension within a file system's limit of 255 bytes.
+	maxFileNameBytes = 240
+)
+
+// extensionsByMediaType holds the accepted types. The first extension of each is its default.
+var extensionsByMediaType = map[string][]string{
+	"application/pdf": {".pdf"},
+	"image/jpeg":      {".jpg", ".jpeg"},
+	"image/png":       {".png"},
+}
+
+// SaveAttachment stores file as the exam's report, replacing any earlier one.
+func (s *Service) SaveAttachment(ctx context.Context, userID, examID uuid.UUID, fileName string, file io.Reader) (openapi.Exam, error) {
+	content, err := io.ReadAll(io.LimitReader(file, maxAttachmentBytes+1))
+	if err != nil {
+		return openapi.Exam{}, errors.Join(err, problem.New(openapi.ErrorCodeInvalidRequest, "the file is incomplete"))
+	}
+	if len(content) > maxAttachmentBytes {
+		return openapi.Exam{}, problem.New(openapi.ErrorCodeBodyTooLarge, "the file exceeds %d bytes", maxAttachmentBytes)
+	}
+	mediaType := http.DetectContentType(content)
+	extensions, isAccepted := extensionsByMediaType[mediaType]
+	if !isAccepted {
+		return openapi.Exam{}, problem.New(openapi.ErrorCodeUnsupportedFileType, "the file is %s, expected PDF, JPEG or PNG", mediaType)
+	}
+
+	_, err = s.Pool.Exec(ctx, `
+		INSERT INTO exam_attachments (exam_id, file_name, media_type, content)
+		SELECT id, $3, $4, $5 FROM exams WHERE user_id = $1 AND id = $2 FOR KEY SHARE
+		ON CONFLICT (exam_id) DO UPDATE SET
+			file_name = excluded.file_name, media_type = excluded.media_type, content = excluded.content`,
+		userID, examID, sanitizeFileName(fileName, extensions), mediaType, content)
+	if err != nil {
+		return openapi.Exam{}, fmt.Errorf("save attachment of exam %s: %w", examID, err)
+	}
+	return s.getExam(ctx, userID, examID)
+}
+
+// sanitizeFileName returns one path segment that ends in one of extensions, because a device saves
+// the download under this name and chooses the viewer from its extension.
+func sanitizeFileName(fileName string, extensions []string) string {
+	baseName := strings.Trim(fileName[strings.LastIndexAny(fileName, `/\`)+1:], ". ")
+	baseName = cmp.Or(strings.ToValidUTF8(baseName[:min(len(baseName), maxFileNameBytes)], ""), "report")
+	if slices.Contains(extensions, strings.ToLower(path.Ext(baseName))) {
+		return baseName
+	}
+	return baseName + extensions[0]
+}
+
+// DeleteAttachment removes the exam's report, if it has one.
+func (s *Service) DeleteAttachment(ctx context.Context, userID, examID uuid.UUID) error {
+	if _, err := s.getExam(ctx, userID, examID); err != nil {
+		return err
+	}
+	if _, err := s.Pool.Exec(ctx, `DELETE FROM exam_attachments WHERE exam_id = $1`, examID); err != nil {
+		return fmt.Errorf("delete attachment of exam %s: %w", examID, err)
+	}
+	return nil
+}
