@@ -25,17 +25,16 @@ export type DateStyle = keyof typeof OPTIONS_BY_STYLE;
 // Constructing a formatter costs far more than using one, and a month grid formats 31 dates.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-/** Formats a Date, a timestamp or a calendar date, in `timeZone` or else the device's. */
+/** Formats a Date, timestamp or calendar date in the device's locale and, by default, time zone. */
 export function formatDate(
   value: Date | string,
   style: DateStyle,
-  locale: string,
   timeZone?: string,
 ): string {
-  const key = `${style} ${locale} ${timeZone} ${new Date().getTimezoneOffset()}`;
+  const key = `${style} ${timeZone} ${new Date().getTimezoneOffset()}`;
   const formatter =
     formatters.get(key) ??
-    new Intl.DateTimeFormat(locale, { ...OPTIONS_BY_STYLE[style], timeZone });
+    new Intl.DateTimeFormat(undefined, { ...OPTIONS_BY_STYLE[style], timeZone });
   formatters.set(key, formatter);
   return formatter.format(typeof value === 'string' ? parseISO(value) : value);
 }
