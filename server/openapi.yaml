@@ -1238,7 +1238,7 @@ components:
       type: object
       description: >-
         One result per change, in request order. A request in which every change needs a
-        subscription gets 402 instead.
+        subscription gets 402 instead, and one in which every change contains a NUL character gets 422.
       required: [results]
       properties:
         results: { type: array, items: { $ref: '#/components/schemas/ChangeResult' } }
@@ -1458,6 +1458,10 @@ components:
       type: object
       description: >-
         Events carry ids only, except call_signal, which relays the other participant's payload.
+        participant_joined and participant_left with appointmentId reach every socket of the other
+        participant; a new socket receives participant_joined for anyone already waiting. Events with
+        callChannel reach only the socket that sent join_call. There, participant_joined means that
+        both are present and asks its recipient, always the patient, for a new offer.
       required: [type]
       properties:
         type: { $ref: '#/components/schemas/ServerEventType' }

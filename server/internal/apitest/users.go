@@ -3,6 +3,7 @@ package apitest
 import (
 	"net/http"
 	"regexp"
+	"slices"
 	"testing"
 	"time"
 
@@ -25,8 +26,13 @@ func (s *Server) RequestCode(t testing.TB, email string) string {
 	t.Helper()
 	response := s.NewAnonymousClient().Post(t, "/auth/code", openapi.SignInCodeInput{Email: email})
 	require.Equal(t, http.StatusNoContent, response.Status, "body: %s", response.Body)
-	messages := s.Mailer.ListMessages()
-	return codePattern.FindString(messages[len(messages)-1].Body)
+	for _, message := range slices.Backward(s.Mailer.ListMessages()) {
+		if code := codePattern.FindString(message.Body); code != "" {
+			return code
+		}
+	}
+	require.FailNow(t, "no message contains a sign-in code")
+	return ""
 }
 
 // SignIn opens a session. A new user has not consented.
