@@ -1,0 +1,24 @@
+import { mediaDevices, RTCPeerConnection, RTCView, type MediaStream } from 'react-native-webrtc';
+import type { VideoViewProps } from './types';
+import type { WebRtcPrimitives } from './webRtcPrimitives';
+
+function NativeVideoView({ stream, isMirrored, isOverlay, style }: VideoViewProps) {
+  return (
+    <RTCView
+      streamURL={(stream as MediaStream).toURL()}
+      mirror={isMirrored}
+      objectFit="cover"
+      zOrder={isOverlay ? 1 : 0}
+      style={style}
+    />
+  );
+}
+
+/** Importing this module throws where the native module is absent, as in Expo Go. */
+export const nativeWebRtc: WebRtcPrimitives = {
+  getUserMedia: (constraints) => mediaDevices.getUserMedia(constraints),
+  // `track.stop()` only disables a track here; `release()` frees the capturer.
+  releaseStream: (stream: MediaStream) => stream.release(),
+  createPeerConnection: (configuration) => new RTCPeerConnection(configuration),
+  VideoView: NativeVideoView,
+};
