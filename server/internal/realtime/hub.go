@@ -2,25 +2,98 @@
 package realtime
 
 import (
-	"context"
 	"log/slog"
+	"slices"
+	"sync"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
+
+	"avens/server/internal/openapi"
+	"avens/server/internal/problem"
 )
+
+const maxSocketsPerUser = 10
 
 // Hub holds the sockets of one replica.
 type Hub struct {
 	pool   *pgxpool.Pool
 	logger *slog.Logger
+	// ready is closed once the first LISTEN has been executed.
+	ready      chan struct{}
+	readyOnce  sync.Once
+	registered sync.WaitGroup
+
+	mutex         sync.Mutex
+	socketsByUser map[uuid.UUID][]*Socket
+	isStopped     bool
 }
 
 // NewHub returns a hub without sockets.
 func NewHub(pool *pgxpool.Pool, logger *slog.Logger) *Hub {
-	return &Hub{pool: pool, logger: logger}
+	return &Hub{pool: pool, logger: logger, ready: make(chan struct{}), socketsByUser: map[uuid.UUID][]*Socket{}}
 }
 
-// Run blocks until ctx ends.
-func (h *Hub) Run(ctx context.Context) error {
-	<-ctx.Done()
+func (h *Hub) registerSocket(socket *Socket) error {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	if h.isStopped {
+		return problem.New(openapi.ErrorCodeServiceUnavailable, "the replica is shutting down")
+	}
+	h.registered.Add(1)
+	h.socketsByUser[socket.UserID] = append(h.socketsByUser[socket.UserID], socket)
+
+	// Close the oldest sockets, not the new one: a phone that changes network leaves dead ones.
+	sockets := h.socketsByUser[socket.UserID]
+	for _, excess := range sockets[:max(0, len(sockets)-maxSocketsPerUser)] {
+		excess.cancel(errTooManySockets)
+	}
 	return nil
+}
+
+func (h *Hub) unregisterSocket(socket *Socket) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	h.socketsByUser[socket.UserID] = slices.DeleteFunc(h.socketsByUser[socket.UserID],
+		func(candidate *Socket) bool { return candidate == socket })
+	if len(h.socketsByUser[socket.UserID]) == 0 {
+		delete(h.socketsByUser, socket.UserID)
+	}
+	h.registered.Done()
+}
+
+func (h *Hub) listUserSockets(userIDs []uuid.UUID) []*Socket {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	var sockets []*Socket
+	for _, userID := range userIDs {
+		sockets = append(sockets, h.socketsByUser[userID]...)
+	}
+	return sockets
+}
+
+func (h *Hub) listAllSockets() []*Socket {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	sockets := make([]*Socket, 0, len(h.socketsByUser))
+	for _, userSockets := range h.socketsByUser {
+		sockets = append(sockets, userSockets...)
+	}
+	return sockets
+}
+
+func (h *Hub) closeAllSockets(cause error) {
+	for _, socket := range h.listAllSockets() {
+		socket.cancel(cause)
+	}
+}
+
+// drainSockets refuses new sockets, closes the open ones and waits for their handlers.
+func (h *Hub) drainSockets() {
+	h.mutex.Lock()
+	h.isStopped = true
+	h.mutex.Unlock()
+
+	h.closeAllSockets(errShuttingDown)
+	h.registered.Wait()
 }

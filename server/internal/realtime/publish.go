@@ -2,6 +2,7 @@ package realtime
 
 import (
 	"context"
+	"encoding/json"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -10,29 +11,64 @@ import (
 	"avens/server/internal/postgres"
 )
 
-const eventChannel = "server_event"
+// The trigger notify_session_revoked repeats notificationChannel and kindSessionRevoked.
+const notificationChannel = "realtime"
 
-// eventNotification is a NOTIFY payload. Any database user can LISTEN, so it carries ids only.
-type eventNotification struct {
-	Event       openapi.ServerEvent `json:"event"`
-	UserIDs     []uuid.UUID         `json:"userIds,omitempty"`
-	IsBroadcast bool                `json:"isBroadcast,omitempty"`
+type notificationKind string
+
+const (
+	kindBroadcast      notificationKind = "broadcast"
+	kindUserEvent      notificationKind = "user_event"
+	kindSocketEvent    notificationKind = "socket_event"
+	kindSessionRevoked notificationKind = "session_revoked"
+)
+
+// notification is a NOTIFY payload. Any database user can LISTEN, so it carries ids only.
+type notification struct {
+	Kind      notificationKind    `json:"kind"`
+	Event     openapi.ServerEvent `json:"event,omitzero"`
+	UserIDs   []uuid.UUID         `json:"userIds,omitzero"`
+	SessionID uuid.UUID           `json:"sessionId,omitzero"`
+	SocketID  uuid.UUID           `json:"socketId,omitzero"`
+	EventID   uuid.UUID           `json:"eventId,omitzero"`
 }
 
-// PublishToUsers sends event to the sockets of userIDs on every replica when db's transaction commits.
+// PublishToUsers sends event to the sockets of userIDs on every replica when db's transaction
+// commits. The event must carry ids only.
 func PublishToUsers(ctx context.Context, db postgres.Querier, event openapi.ServerEvent, userIDs ...uuid.UUID) error {
-	return Notify(ctx, db, eventChannel, eventNotification{Event: event, UserIDs: userIDs})
+	return sendNotification(ctx, db, notification{Kind: kindUserEvent, Event: event, UserIDs: userIDs})
 }
 
-// PublishToAll sends event to every socket on every replica when db's transaction commits.
+// PublishToAll is PublishToUsers for every user.
 func PublishToAll(ctx context.Context, db postgres.Querier, event openapi.ServerEvent) error {
-	return Notify(ctx, db, eventChannel, eventNotification{Event: event, IsBroadcast: true})
+	return sendNotification(ctx, db, notification{Kind: kindBroadcast, Event: event})
 }
 
-// Notify sends payload as JSON to the listeners of channel when db's transaction commits.
-func Notify(ctx context.Context, db postgres.Querier, channel string, payload any) error {
-	if _, err := db.Exec(ctx, `SELECT pg_notify($1, $2::json::text)`, channel, payload); err != nil {
-		return fmt.Errorf("notify channel %s: %w", channel, err)
+// PublishToSocket sends event to one socket on any replica when db's transaction commits. The
+// event passes through a table, so it may be confidential or large.
+func PublishToSocket(ctx context.Context, db postgres.Querier, event openapi.ServerEvent, address Address) error {
+	data, err := json.Marshal(event)
+	if err != nil {
+		return fmt.Errorf("encode event %s: %w", event.Type, err)
+	}
+	eventID := uuid.New()
+	if _, err := db.Exec(ctx, `INSERT INTO socket_events (id, event) VALUES ($1, $2)`, eventID, data); err != nil {
+		return fmt.Errorf("store event for socket %s: %w", address.SocketID, err)
+	}
+	return sendNotification(ctx, db, notification{
+		Kind: kindSocketEvent, UserIDs: []uuid.UUID{address.UserID}, SocketID: address.SocketID, EventID: eventID,
+	})
+}
+
+// DeleteUndeliveredEvents removes what PublishToSocket stored for sockets that had closed.
+func DeleteUndeliveredEvents(ctx context.Context, db postgres.Querier) error {
+	_, err := db.Exec(ctx, `DELETE FROM socket_events WHERE created_at < now() - interval '1 minute'`)
+	return err
+}
+
+func sendNotification(ctx context.Context, db postgres.Querier, payload notification) error {
+	if _, err := db.Exec(ctx, `SELECT pg_notify($1, $2::json::text)`, notificationChannel, payload); err != nil {
+		return fmt.Errorf("send notification %s: %w", payload.Kind, err)
 	}
 	return nil
 }

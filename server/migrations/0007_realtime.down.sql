@@ -1,0 +1,3 @@
+DROP TRIGGER notify_session_revoked ON sessions;
+DROP FUNCTION notify_session_revoked;
+DROP TABLE socket_events;
