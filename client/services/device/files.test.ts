@@ -1,10 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { type BinaryFile, fileService } from './files';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const BYTES = Uint8Array.from([37, 80, 68, 70]);
@@ -33,6 +36,7 @@ function getSharedFile(): File {
 
 beforeEach(async () => {
   jest.mocked(shareAsync).mockReset();
+  jest.mocked(startActivityAsync).mockReset();
   await fileService.deleteCachedFiles();
 });
 
@@ -89,35 +93,47 @@ describe('shareText', () => {
 });
 
 describe('openBytes', () => {
-  test('opens a file that contains the bytes', async () => {
-    let actual: Uint8Array | undefined;
-    jest.mocked(shareAsync).mockImplementation(async (uri) => {
-      actual = await new File(uri).bytes();
-    });
+  const openViewer = (Platform.OS === 'ios' ? shareAsync : startActivityAsync) as jest.Mock;
+  const reportFile = new File(Paths.cache, 'Shared', 'MRI.pdf');
+
+  test('passes the file to the viewer of the platform', async () => {
+    const intent = { data: reportFile.contentUri, type: 'application/pdf', flags: 1 };
+    const expected =
+      Platform.OS === 'ios' ? [reportFile.uri] : ['android.intent.action.VIEW', intent];
 
     await fileService.openBytes(REPORT);
 
-    expect(actual).toEqual(BYTES);
+    expect(openViewer.mock.lastCall).toEqual(expected);
+  });
+
+  test('writes the bytes before opening the file', async () => {
+    openViewer.mockImplementation(() => reportFile.bytesSync());
+
+    await fileService.openBytes(REPORT);
+
+    expect(openViewer).toHaveReturnedWith(BYTES);
   });
 
   test('derives the extension from the media type', async () => {
+    openViewer.mockImplementation(() => reportFile.exists);
+
     await fileService.openBytes({ ...REPORT, fileName: 'MRI.html' });
 
-    expect(getSharedFile().name).toBe('MRI.pdf');
+    expect(openViewer).toHaveReturnedWith(true);
   });
 
   test('deletes the file afterwards', async () => {
     await fileService.openBytes(REPORT);
 
-    expect(getSharedFile().exists).toBe(false);
+    expect(reportFile.exists).toBe(false);
   });
 
   test('deletes the file when opening fails', async () => {
-    jest.mocked(shareAsync).mockRejectedValue(new Error('sharing failed'));
+    openViewer.mockRejectedValue(new Error('no viewer'));
 
-    await expect(fileService.openBytes(REPORT)).rejects.toThrow('sharing failed');
+    await expect(fileService.openBytes(REPORT)).rejects.toThrow('no viewer');
 
-    expect(getSharedFile().exists).toBe(false);
+    expect(reportFile.exists).toBe(false);
   });
 });
 

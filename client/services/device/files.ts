@@ -1,6 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { Attachment } from '@/services/api/generated';
 
@@ -39,6 +41,21 @@ export interface FileService {
 
 const EXTENSIONS = { 'application/pdf': 'pdf', 'image/jpeg': 'jpg', 'image/png': 'png' };
 
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
+
+/** Resolves when the user returns. Android's share sheet lists no viewers, so it gets an intent. */
+async function openFile(file: File, mediaType: string): Promise<void> {
+  if (Platform.OS === 'ios') {
+    await shareAsync(file.uri);
+    return;
+  }
+  await startActivityAsync('android.intent.action.VIEW', {
+    data: file.contentUri,
+    type: mediaType,
+    flags: FLAG_GRANT_READ_URI_PERMISSION,
+  });
+}
+
 export const fileService: FileService = {
   async pickDocument(mediaTypes = ['*/*']) {
     const result = await getDocumentAsync({ type: mediaTypes, copyToCacheDirectory: true });
@@ -71,7 +88,7 @@ export const fileService: FileService = {
     const file = prepareCacheFile(`${fileName.replace(/\.\w+$/, '')}.${EXTENSIONS[mediaType]}`);
     try {
       file.write(bytes);
-      await shareAsync(file.uri, { mimeType: mediaType });
+      await openFile(file, mediaType);
     } finally {
       deleteIfExists(file);
     }

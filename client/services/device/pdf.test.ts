@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { fileService } from './files';
+import { deleteCacheDirectories } from './fileCache';
 import { type PdfDocument, pdfService } from './pdf';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -60,10 +60,10 @@ test('replaces an earlier export of the same name', async () => {
   expect(await getSharedFile().text()).toBe('%PDF Score 70');
 });
 
-test('stores the file where deleteCachedFiles removes it', async () => {
+test('stores the file in a directory that sign-out deletes', async () => {
   await pdfService.sharePdf(SUMMARY);
 
-  await fileService.deleteCachedFiles();
+  deleteCacheDirectories();
 
   expect(getSharedFile().exists).toBe(false);
 });
