@@ -9,6 +9,8 @@ import type { ImportFailure, ParseOptions } from './types';
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Titles and empty rows may precede the header within this many characters. */
 const HEADER_SEARCH_LENGTH = 16_384;
+/** Bounds the regular expression's backtracking stack; far more than a valid note can hold. */
+const MAX_QUOTES_PER_FIELD = 10_000;
 /** In order of preference: beside a "Date" column, "Day" is a weekday or a cycle day. */
 const DATE_COLUMN_KEYS = ['date', 'entrydate', 'datetime', 'timestamp', 'day'];
 
@@ -57,7 +59,7 @@ export function describeColumn(header: CsvHeader, columnIndex: number): string {
  * field, and doubled quotes in an unenclosed field, which drip writes.
  */
 function normalizeCsv(text: string, delimiter: string): string {
-  const enclosedField = ` *("[^"]*(?:""[^"]*)*") *(?=[${delimiter}\\r\\n]|$)`;
+  const enclosedField = ` *("[^"]*(?:""[^"]*){0,${MAX_QUOTES_PER_FIELD}}") *(?=[${delimiter}\\r\\n]|$)`;
   const unenclosedField = `([^${delimiter}\\r\\n]+)`;
   const tokens = new RegExp(`${enclosedField}|${unenclosedField}|\\r\\n?`, 'g');
   return text.replace(tokens, (_token, enclosed?: string, unenclosed?: string) => {

@@ -155,3 +155,9 @@ test('reads a pain level in full-width digits', () => {
     { date, pain: 8 },
   ]);
 });
+
+test('reads the row after a note with 20,000 quotes', () => {
+  const text = `date,note\n${date},"${'a""'.repeat(20_000)}"\n2027-03-15,next`;
+
+  expect(parseHistoryFile(text)).toHaveProperty('cycleDays.1.note', 'next');
+});
