@@ -15,7 +15,7 @@ import (
 type fakeStore struct{}
 
 func (fakeStore) VerifyReceipt(_ context.Context, userID uuid.UUID, receipt string) (subscription.Purchase, error) {
-	purchase := subscription.Purchase{ID: userID.String(), ProductID: "avens_plus_monthly"}
+	purchase := subscription.Purchase{ID: userID.String(), ProductID: subscription.ProductID}
 	now := time.Now()
 	switch receipt {
 	case "dev:active":
@@ -28,4 +28,8 @@ func (fakeStore) VerifyReceipt(_ context.Context, userID uuid.UUID, receipt stri
 		return purchase, problem.New(openapi.ErrorCodeInvalidReceipt, "expected receipt dev:active, dev:grace or dev:expired")
 	}
 	return purchase, nil
+}
+
+func (fakeStore) AcknowledgePurchase(context.Context, string) error {
+	return nil
 }

@@ -8,16 +8,17 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jonboulle/clockwork"
 
 	"avens/server/internal/jobs"
 	"avens/server/internal/openapi"
-	"avens/server/internal/postgres"
 	"avens/server/internal/problem"
 	"avens/server/internal/ratelimit"
 )
+
+// ProductID names the one subscription product, in both stores.
+const ProductID = "avens_plus_monthly"
 
 // Purchase is a store's current view of one subscription.
 type Purchase struct {
@@ -27,11 +28,28 @@ type Purchase struct {
 	Status    openapi.SubscriptionStatus
 	// ExpiresAt is the end of the paid or grace period, or the time of a refund.
 	ExpiresAt time.Time
+	// BuyerID is the user id that the device attached to the purchase. A purchase made outside
+	// the app can have none.
+	BuyerID uuid.UUID
+	// ReplacedID is the ID of an earlier purchase that this one supersedes, if any.
+	ReplacedID           string
+	NeedsAcknowledgement bool
+}
+
+// ParseBuyerID returns uuid.Nil for an account identifier that is empty or not a user id.
+func ParseBuyerID(accountIdentifier string) uuid.UUID {
+	buyerID, err := uuid.Parse(accountIdentifier)
+	if err != nil {
+		return uuid.Nil
+	}
+	return buyerID
 }
 
 // Store verifies receipts. A refusal is a *problem.Error.
 type Store interface {
 	VerifyReceipt(ctx context.Context, userID uuid.UUID, receipt string) (Purchase, error)
+	// AcknowledgePurchase confirms the delivery of a purchase that NeedsAcknowledgement.
+	AcknowledgePurchase(ctx context.Context, receipt string) error
 }
 
 // Service holds the dependencies of receipt verification.
@@ -45,7 +63,7 @@ type Service struct {
 
 // ListJobs returns the package's periodic work.
 func (s *Service) ListJobs() []jobs.Job {
-	return nil
+	return []jobs.Job{{Name: "recheck_subscriptions", Schedule: "@every 1m", Run: s.recheckDueSubscriptions}}
 }
 
 // GetSubscription returns the user's subscription as of now.
@@ -55,39 +73,41 @@ func (s *Service) GetSubscription(ctx context.Context, userID uuid.UUID) (openap
 
 // VerifyReceipt asks the receipt's store for its status and records the answer.
 func (s *Service) VerifyReceipt(ctx context.Context, userID uuid.UUID, input openapi.ReceiptInput) (openapi.Subscription, error) {
-	store, isConfigured := s.Stores[input.Platform]
-	if !isConfigured {
-		return openapi.Subscription{}, problem.New(openapi.ErrorCodeInvalidReceipt, "no store is configured for platform %s", input.Platform)
-	}
 	err := s.Limiter.CountRequest(ctx,
 		ratelimit.Limit{Name: "receipts_per_user", Subject: userID.String(), MaxCount: 30, Window: time.Hour})
 	if err != nil {
 		return openapi.Subscription{}, err
 	}
-	purchase, err := store.VerifyReceipt(ctx, userID, input.Receipt)
+	verified, err := s.fetchPurchase(ctx, userID, input)
 	if err != nil {
-		return openapi.Subscription{}, fmt.Errorf("verify %s receipt: %w", input.Platform, err)
+		return openapi.Subscription{}, err
 	}
-	if err := s.savePurchase(ctx, userID, input, purchase); err != nil {
+	if err := s.savePurchase(ctx, userID, verified); err != nil {
 		return openapi.Subscription{}, fmt.Errorf("save purchase of user %s: %w", userID, err)
 	}
+	s.acknowledgePurchase(ctx, verified)
 	return s.GetSubscription(ctx, userID)
 }
 
-func (s *Service) savePurchase(ctx context.Context, userID uuid.UUID, input openapi.ReceiptInput, purchase Purchase) error {
-	return pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
-		if err := postgres.LockUser(ctx, tx, userID); err != nil {
-			return err
-		}
-		_, err := tx.Exec(ctx, `
-			INSERT INTO subscriptions (user_id, platform, purchase_id, receipt, product_id, status, expires_at, last_verified_at)
-			VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
-			ON CONFLICT (user_id) DO UPDATE SET
-				platform = $2, purchase_id = $3, receipt = $4, product_id = $5, status = $6, expires_at = $7, last_verified_at = $8`,
-			userID, input.Platform, purchase.ID, input.Receipt, purchase.ProductID, purchase.Status, purchase.ExpiresAt, s.Clock.Now())
-		if postgres.ViolatesConstraint(err, "subscriptions_purchase_key") {
-			return problem.New(openapi.ErrorCodePurchaseInUse, "the purchase belongs to another account")
-		}
-		return err
-	})
+func (s *Service) fetchPurchase(ctx context.Context, userID uuid.UUID, input openapi.ReceiptInput) (verifiedPurchase, error) {
+	store, isConfigured := s.Stores[input.Platform]
+	if !isConfigured {
+		return verifiedPurchase{}, problem.New(openapi.ErrorCodeInvalidReceipt, "no store is configured for platform %s", input.Platform)
+	}
+	verifiedAt := s.Clock.Now()
+	purchase, err := store.VerifyReceipt(ctx, userID, input.Receipt)
+	if err != nil {
+		return verifiedPurchase{}, fmt.Errorf("verify %s receipt: %w", input.Platform, err)
+	}
+	return verifiedPurchase{Purchase: purchase, ReceiptInput: input, VerifiedAt: verifiedAt}, nil
+}
+
+// acknowledgePurchase only logs a failure: the purchase is saved, and the recheck job retries.
+func (s *Service) acknowledgePurchase(ctx context.Context, verified verifiedPurchase) {
+	if !verified.NeedsAcknowledgement {
+		return
+	}
+	if err := s.Stores[verified.Platform].AcknowledgePurchase(ctx, verified.Receipt); err != nil {
+		s.Logger.WarnContext(ctx, "purchase acknowledgement failed", "platform", verified.Platform, "error", err)
+	}
 }
