@@ -39,6 +39,15 @@ func run(logger *slog.Logger) error {
 	if err != nil {
 		return err
 	}
+	clock := clockwork.NewRealClock()
+	stores, err := buildStores(settings, clock)
+	if err != nil {
+		return err
+	}
+	appleIdentity, err := buildAppleIdentity(settings.AppleSignIn, clock)
+	if err != nil {
+		return err
+	}
 	pool, err := postgres.OpenPool(ctx, settings.DatabaseURL)
 	if err != nil {
 		return err
@@ -50,9 +59,11 @@ func run(logger *slog.Logger) error {
 
 	application, err := app.New(app.Dependencies{
 		Pool:                pool,
-		Clock:               clockwork.NewRealClock(),
+		Clock:               clock,
 		Logger:              logger,
 		Mailer:              mailer,
+		Stores:              stores,
+		AppleIdentity:       appleIdentity,
 		GenerateCode:        auth.GenerateRandomCode,
 		BcryptCost:          bcrypt.DefaultCost,
 		RateLimitMultiplier: 1,

@@ -1,0 +1,90 @@
+package main_test
+
+import (
+	"os"
+	"path/filepath"
+	"syscall"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"avens/server/internal/apitest"
+	"avens/server/internal/openapi"
+)
+
+func writeKeyFile(t *testing.T, content string) string {
+	t.Helper()
+	keyPath := filepath.Join(t.TempDir(), "key.pem")
+	require.NoError(t, os.WriteFile(keyPath, []byte(content), 0o600))
+	return keyPath
+}
+
+func TestBinaryCompletesSignInThroughSMTP(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+
+	server.signIn(t, "maya@example.com")
+
+	assert.Equal(t, new("maya@example.com"), apitest.DecodeBody[openapi.User](t, server.client.Get(t, "/me")).Email)
+}
+
+func TestBinaryRejectsDevelopmentReceipt(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	server.signIn(t, "maya@example.com")
+	require.Empty(t, server.client.Put(t, "/me", openapi.ProfileInput{BirthYear: 1997, HasConsented: true}).ErrorCode)
+
+	for _, platform := range []openapi.StorePlatform{"ios", "android"} {
+		response := server.client.Post(t, "/subscription/verify", openapi.ReceiptInput{Platform: platform, Receipt: "dev:active"})
+
+		assert.Equal(t, "invalid_receipt", response.ErrorCode, platform)
+	}
+}
+
+func TestBinaryExitsWithStatusZeroOnSIGTERM(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	require.Empty(t, server.client.Get(t, "/readyz").ErrorCode)
+
+	require.NoError(t, server.command.Process.Signal(syscall.SIGTERM))
+
+	assert.NoError(t, server.command.Wait())
+}
+
+func TestBinaryRefusesToStartWithoutRequiredVariables(t *testing.T) {
+	t.Parallel()
+
+	output, err := createCommand(t).CombinedOutput()
+
+	require.EqualError(t, err, "exit status 1")
+	for _, name := range []string{"DATABASE_URL", "SESSION_SECRET", "SMTP_HOST", "SMTP_FROM"} {
+		assert.Contains(t, string(output), name)
+	}
+}
+
+func TestBinaryRefusesToStartWithMalformedKey(t *testing.T) {
+	t.Parallel()
+	malformedKeyPath := writeKeyFile(t, "not PEM")
+	validKeyPath := writeKeyFile(t, apitest.EncodePrivateKey(t, apitest.GenerateECDSAKey(t)))
+
+	for expected, variables := range map[string][]string{
+		"parse APP_STORE_PRIVATE_KEY_FILE": {
+			"APP_STORE_ISSUER_ID=ISSUER", "APP_STORE_KEY_ID=KEY", "APP_STORE_PRIVATE_KEY_FILE=" + malformedKeyPath,
+		},
+		"parse GOOGLE_PLAY_PRIVATE_KEY_FILE": {
+			"GOOGLE_PLAY_CLIENT_EMAIL=server@example.com", "GOOGLE_PLAY_PRIVATE_KEY_FILE=" + malformedKeyPath,
+		},
+		"APPLE_SIGN_IN_ENCRYPTION_KEY must be 64 hexadecimal digits": {
+			"APPLE_SIGN_IN_TEAM_ID=TEAM", "APPLE_SIGN_IN_KEY_ID=KEY",
+			"APPLE_SIGN_IN_PRIVATE_KEY_FILE=" + validKeyPath, "APPLE_SIGN_IN_ENCRYPTION_KEY=abcd",
+		},
+	} {
+		command, _ := createConfiguredCommand(t, variables...)
+
+		output, err := command.CombinedOutput()
+
+		require.EqualError(t, err, "exit status 1")
+		assert.Contains(t, string(output), expected)
+	}
+}
