@@ -33,7 +33,11 @@ var exportQueries = map[string]string{
 			CASE WHEN a.patient_id = $1 THEN a.needs_no_imaging END "needsNoImaging"
 		FROM appointments a JOIN users m ON m.id = a.midwife_id LEFT JOIN centres c ON c.id = a.centre_id
 		WHERE $1 IN (a.patient_id, a.midwife_id) ORDER BY a.starts_at`,
-	"bookingNotices": `SELECT kind, created_at "createdAt" FROM booking_notices WHERE user_id = $1 ORDER BY id`,
+	"bookingNotices":   `SELECT kind, created_at "createdAt" FROM booking_notices WHERE user_id = $1 ORDER BY id`,
+	"callParticipants": `SELECT appointment_id "appointmentId" FROM call_participants WHERE user_id = $1`,
+	"callAnnouncements": `
+		SELECT c.appointment_id "appointmentId", c.starts_at "startsAt"
+		FROM call_announcements c JOIN appointments a ON a.id = c.appointment_id WHERE $1 IN (a.patient_id, a.midwife_id)`,
 	"referrals": `
 		SELECT id, appointment_id "appointmentId", specialty, text, planned_exam_types "plannedExamTypes", created_at "createdAt"
 		FROM referrals WHERE patient_id = $1 ORDER BY created_at`,

@@ -44,6 +44,9 @@ func createExportFixture(t *testing.T) careFixture {
 		`INSERT INTO apple_identities (subject, user_id, encrypted_refresh_token) VALUES ('subject', $1, 'secret')`, fixture.patient.ID)
 	fixture.server.ExecuteSQL(t,
 		`INSERT INTO booking_notices (user_id, kind, created_at, next_attempt_at) VALUES ($1, 'booked', now(), 'infinity')`, fixture.patient.ID)
+	fixture.server.ExecuteSQL(t, `
+		INSERT INTO call_participants (appointment_id, user_id, socket_id) SELECT id, patient_id, gen_random_uuid() FROM appointments;
+		INSERT INTO call_announcements (appointment_id, starts_at) SELECT id, starts_at FROM appointments ON CONFLICT DO NOTHING`)
 	return fixture
 }
 
