@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"avens/server/internal/apitest"
+	"avens/server/internal/openapi"
 )
 
 func TestPullReturnsOnlyRowsChangedAfterVersion(t *testing.T) {
@@ -60,6 +61,34 @@ func TestPullsDuringParallelWritesReturnEachRowOnce(t *testing.T) {
 	pullDays()
 
 	assert.Equal(t, writeCount, rowCount)
+}
+
+func TestPullReadsRowsFromSnapshotOfItsVersion(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	patient := server.CreateSubscriber(t)
+	writer, err := server.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	// With its statements prepared, the next pull reads the version and then waits for the table lock.
+	listDays(t, patient, 0)
+	_, err = writer.Exec(t.Context(), `
+		LOCK TABLE cycle_days;
+		UPDATE users SET sync_version = 1;
+		INSERT INTO cycle_days (user_id, date, sync_version) SELECT id, '2027-01-09', 1 FROM users`)
+	assert.NoError(t, err)
+
+	var list openapi.CycleDayList
+	var reader sync.WaitGroup
+	reader.Go(func() { list = listDays(t, patient, 0) })
+	assert.EventuallyWithT(t, func(collector *assert.CollectT) {
+		tag, err := writer.Exec(t.Context(), `SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))`)
+		require.NoError(collector, err)
+		assert.Positive(collector, tag.RowsAffected())
+	}, 10*time.Second, 10*time.Millisecond)
+	require.NoError(t, writer.Commit(t.Context()))
+	reader.Wait()
+
+	assert.Len(t, list.CycleDays, int(list.SyncVersion))
 }
 
 func TestPullOmitsRowsOfOtherUsers(t *testing.T) {
