@@ -89,12 +89,15 @@ CREATE TABLE booking_notices (
 
 -- The access rule for a patient's record. The 12-month limit also applies to an appointment that
 -- was never given an outcome, which would otherwise grant access forever.
+-- PL/pgSQL caches its plan, whereas a nested SQL function is planned again for every row.
 CREATE FUNCTION can_read_patient(reader_id uuid, subject_id uuid, read_at timestamptz) RETURNS boolean
-LANGUAGE sql STABLE
-RETURN EXISTS (
-    SELECT FROM appointments a JOIN users u ON u.id = a.patient_id
-    WHERE a.midwife_id = reader_id AND a.patient_id = subject_id AND u.deletion_requested_at IS NULL
-      AND a.status IN ('booked', 'completed') AND a.starts_at >= read_at - interval '12 months');
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+    RETURN EXISTS (
+        SELECT FROM appointments a JOIN users u ON u.id = a.patient_id
+        WHERE a.midwife_id = reader_id AND a.patient_id = subject_id AND u.deletion_requested_at IS NULL
+          AND a.status IN ('booked', 'completed') AND a.starts_at >= read_at - interval '12 months');
+END $$;
 
 -- The API's Patient object, with birthYear and latestResult only while can_read_patient holds.
 CREATE FUNCTION build_patient_json(reader_id uuid, subject_id uuid, read_at timestamptz) RETURNS jsonb

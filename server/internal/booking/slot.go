@@ -32,7 +32,8 @@ func (s *Service) ListSlots(ctx context.Context, userID uuid.UUID, role openapi.
 	if filter.From == nil {
 		filter.From = new(now.Add(-defaultScheduleLookback))
 	}
-	arguments := []any{now, filter.From, filter.To, filter.Mode, filter.CentreID, maxListLength}
+	// An unnamed statement is planned for its arguments; the generic plan is several times slower.
+	arguments := []any{pgx.QueryExecModeCacheDescribe, now, filter.From, filter.To, filter.Mode, filter.CentreID, maxListLength}
 	condition := `s.starts_at > $1 AND s.status <> 'booked' AND (s.status = 'open' OR s.held_until <= $1) AND m.role = 'midwife'`
 	if role == openapi.RoleMidwife {
 		condition, arguments = `s.midwife_id = $7`, append(arguments, userID)
