@@ -18,7 +18,7 @@ const erasureDelay = 7 * 24 * time.Hour
 // cascade from users.
 var tablesWithoutOwner = []string{
 	"schema_migrations", "questionnaire_versions", "advice_items", "quizzes", "badges", "centres",
-	"sign_in_codes", "rate_limits", "apple_nonces", "apple_revocations",
+	"sign_in_codes", "rate_limits", "apple_nonces", "apple_revocations", "socket_events",
 }
 
 func (f fixture) queryStrings(t *testing.T, sql string) []string {
@@ -49,6 +49,8 @@ func (f fixture) populateRecord(t *testing.T) {
 	f.patient.AttemptQuiz(t, f.patient.ListQuizzes(t).Quizzes[0], 10)
 	f.midwife.CompleteAppointment(t, f.appointment)
 	require.Equal(t, http.StatusOK, f.midwife.SaveReferral(t, f.appointment.ID, openapi.ExamTypeMri).Status)
+	f.patient.CreateExamWithAttachment(t)
+	require.Equal(t, http.StatusOK, f.midwife.Get(t, "/patients/"+f.patient.ID.String()+"/summary").Status)
 	f.server.RequestCode(t, f.patient.Email)
 }
 
@@ -120,6 +122,7 @@ func TestMidwifeErasureKeepsPatientRecord(t *testing.T) {
 	f.eraseUser(t, f.midwife)
 
 	assert.Equal(t, expected, f.patient.GetAppointment(t, f.appointment.ID))
+	assert.Equal(t, 1, f.server.CountRows(t, "record_accesses"))
 }
 
 func TestMidwifeErasureRemovesHerIdentity(t *testing.T) {

@@ -133,3 +133,13 @@ func TestMidwifeDeletionDuringBookingsLeavesNoneBooked(t *testing.T) {
 	assert.Equal(t, len(requests), counts["ok"]+counts["slot_taken"], "counts: %v", counts)
 	assert.Zero(t, f.server.CountRows(t, "appointments WHERE status = 'booked'"))
 }
+
+func TestDeletionClosesSockets(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	socket := f.patient.OpenSocket(t)
+
+	requestDeletion(t, f.patient)
+
+	assert.NotNil(t, socket.WaitForClose(t))
+}
