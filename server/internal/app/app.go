@@ -76,7 +76,7 @@ func New(dependencies Dependencies) (*App, error) {
 	services.AppleAuth = &appleauth.Service{
 		Pool: pool, Clock: clock, Logger: logger, Limiter: limiter, Auth: services.Auth, Provider: dependencies.AppleIdentity,
 	}
-	services.Call = &call.Service{Pool: pool, Clock: clock, Logger: logger, Hub: services.Hub, TURN: dependencies.TURN}
+	services.Call = &call.Service{Pool: pool, Clock: clock, TURN: dependencies.TURN}
 	services.Deletion = &deletion.Service{
 		Pool: pool, Clock: clock, Logger: logger, Booking: services.Booking, AppleAuth: services.AppleAuth,
 	}

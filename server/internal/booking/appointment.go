@@ -24,8 +24,8 @@ const (
 	maxListLength      = 2000
 )
 
-// midwifeNameColumn selects from the users table aliased as m. A display name is optional.
-const midwifeNameColumn = `coalesce(m.display_name, 'Avens midwife') AS midwife_name`
+// MidwifeNameColumn selects from the users table aliased as m. A display name is optional.
+const MidwifeNameColumn = `coalesce(m.display_name, 'Avens midwife') AS midwife_name`
 
 // ListAppointments returns the user's appointments by start time. A non-nil from omits earlier
 // ones, except those that still need an outcome or a note.
@@ -60,7 +60,7 @@ func (s *Service) loadAppointment(ctx context.Context, db postgres.Querier, user
 // oldest first. In condition, $2 is the current time and $3 is argument.
 func (s *Service) queryAppointments(ctx context.Context, db postgres.Querier, userID uuid.UUID, condition string, argument any) ([]openapi.Appointment, error) {
 	appointments, err := postgres.QueryAll[openapi.Appointment](ctx, db, `
-		SELECT a.id, a.slot_id, a.patient_id, a.midwife_id, `+midwifeNameColumn+`, a.mode, a.starts_at, a.duration_min,
+		SELECT a.id, a.slot_id, a.patient_id, a.midwife_id, `+MidwifeNameColumn+`, a.mode, a.starts_at, a.duration_min,
 			a.reason, a.status, a.cancelled_by, a.note, a.needs_no_imaging, a.created_at,
 			(SELECT to_jsonb(c) || jsonb_build_object('timeZone', c.time_zone) FROM centres c WHERE c.id = a.centre_id) AS centre,
 			CASE WHEN a.midwife_id = $1 THEN build_patient_json($1, a.patient_id, $2) END AS patient,

@@ -22,7 +22,7 @@ const (
 
 // selectSlots reports a hold that has expired at $1 as open, whether or not the job has run.
 const selectSlots = `
-	SELECT s.id, s.midwife_id, ` + midwifeNameColumn + `, s.mode, s.centre_id, s.starts_at, s.duration_min,
+	SELECT s.id, s.midwife_id, ` + MidwifeNameColumn + `, s.mode, s.centre_id, s.starts_at, s.duration_min,
 		CASE WHEN s.held_until <= $1 THEN 'open' ELSE s.status END AS status
 	FROM slots s JOIN users m ON m.id = s.midwife_id`
 

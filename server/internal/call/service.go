@@ -4,7 +4,6 @@ package call
 import (
 	"context"
 	"fmt"
-	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -26,11 +25,9 @@ const channelLifetime = booking.JoinClosesAfter + time.Hour
 
 // Service holds the dependencies of the package.
 type Service struct {
-	Pool   *pgxpool.Pool
-	Clock  clockwork.Clock
-	Logger *slog.Logger
-	Hub    *realtime.Hub
-	TURN   config.TURN
+	Pool  *pgxpool.Pool
+	Clock clockwork.Clock
+	TURN  config.TURN
 }
 
 type appointment struct {

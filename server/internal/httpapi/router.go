@@ -29,8 +29,6 @@ import (
 // Handlers implements openapi.StrictServerInterface. The generated server ignores a handler's
 // response when its error is not nil.
 type Handlers struct {
-	openapi.StrictServerInterface
-
 	Pool         *pgxpool.Pool
 	Hub          *realtime.Hub
 	Account      *account.Service

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"avens/server/internal/booking"
 	"avens/server/internal/openapi"
 	"avens/server/internal/postgres"
 )
@@ -13,7 +14,7 @@ import (
 // ListAccesses returns the reads of the patient's record, newest first.
 func (s *Service) ListAccesses(ctx context.Context, patientID uuid.UUID) ([]openapi.RecordAccess, error) {
 	accesses, err := postgres.QueryAll[openapi.RecordAccess](ctx, s.Pool, `
-		SELECT a.id, coalesce(m.display_name, 'Avens midwife') AS midwife_name, a.resource, a.accessed_at
+		SELECT a.id, `+booking.MidwifeNameColumn+`, a.resource, a.accessed_at
 		FROM record_accesses a JOIN users m ON m.id = a.midwife_id
 		WHERE a.patient_id = $1 ORDER BY a.accessed_at DESC, a.id`, patientID)
 	if err != nil {
