@@ -1,3 +1,4 @@
+import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, RTCPeerConnection, RTCView, type MediaStream } from 'react-native-webrtc';
 import type { VideoViewProps } from './types';
 import type { WebRtcPrimitives } from './webRtcPrimitives';
@@ -16,9 +17,17 @@ function NativeVideoView({ stream, isMirrored, isOverlay, style }: VideoViewProp
 
 /** Importing this module throws where the native module is absent, as in Expo Go. */
 export const nativeWebRtc: WebRtcPrimitives = {
-  getUserMedia: (constraints) => mediaDevices.getUserMedia(constraints),
-  // `track.stop()` only disables a track here; `release()` frees the capturer.
-  releaseStream: (stream: MediaStream) => stream.release(),
+  async getUserMedia(constraints) {
+    const stream = await mediaDevices.getUserMedia(constraints);
+    // Routes audio to the loudspeaker or a headset, and keeps the screen on.
+    InCallManager.start({ media: 'video' });
+    return stream;
+  },
+  releaseStream(stream: MediaStream) {
+    // `track.stop()` only disables a track here; `release()` frees the capturer.
+    stream.release();
+    InCallManager.stop();
+  },
   createPeerConnection: (configuration) => new RTCPeerConnection(configuration),
   VideoView: NativeVideoView,
 };
