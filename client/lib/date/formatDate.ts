@@ -26,15 +26,16 @@ export type DateStyle = keyof typeof OPTIONS_BY_STYLE;
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 /** Formats a Date, timestamp or calendar date in the device's locale and, by default, time zone. */
-export function formatDate(
-  value: Date | string,
-  style: DateStyle,
-  timeZone?: string,
-): string {
+export function formatDate(value: Date | string, style: DateStyle, timeZone?: string): string {
   const key = `${style} ${timeZone} ${new Date().getTimezoneOffset()}`;
   const formatter =
     formatters.get(key) ??
     new Intl.DateTimeFormat(undefined, { ...OPTIONS_BY_STYLE[style], timeZone });
   formatters.set(key, formatter);
   return formatter.format(typeof value === 'string' ? parseISO(value) : value);
+}
+
+/** Formats HH:mm in the device's locale. */
+export function formatTimeOfDay(time: string): string {
+  return formatDate(`2000-01-01T${time}Z`, 'time', 'UTC');
 }

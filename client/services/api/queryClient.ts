@@ -1,0 +1,54 @@
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
+
+import type { EncryptedStorage } from '@/services/storage/encryptedStorage';
+
+import type { User } from './generated';
+
+export const USER_QUERY_KEY = ['user'];
+export const SUBSCRIPTION_QUERY_KEY = ['subscription'];
+
+const ENTRY_PREFIX = 'query.';
+
+interface PersistedQuery {
+  queryKey: QueryKey;
+  data: unknown;
+}
+
+export function createQueryClient(): QueryClient {
+  // Offline requests fail at once instead of pausing, and the user decides when to retry.
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnReconnect: true,
+        staleTime: 30_000,
+        gcTime: Infinity,
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/**
+ * Restores the stored queries as stale, then stores each result that changes, one entry per query.
+ * A midwife's device stores only her own profile. A query opts out with `meta.isTransient`.
+ * Returns the function that stops it.
+ */
+export function persistQueries(queryClient: QueryClient, storage: EncryptedStorage): () => void {
+  for (const { queryKey, data } of storage.readEntries<PersistedQuery>(ENTRY_PREFIX)) {
+    queryClient.setQueryData(queryKey, data, { updatedAt: 0 });
+  }
+
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    const { queryKey, queryHash, meta, state } = event.query;
+    const isPatient = queryClient.getQueryData<User>(USER_QUERY_KEY)?.role === 'patient';
+    const isPersistent = queryKey[0] === USER_QUERY_KEY[0] || (isPatient && !meta?.isTransient);
+    const name = ENTRY_PREFIX + queryHash;
+    if (!isPersistent || storage.readEntry<PersistedQuery>(name)?.data === state.data) return;
+    storage
+      .writeEntries({ [name]: { queryKey, data: state.data } })
+      .catch((error: unknown) => console.warn('Failed to persist a query', error));
+  });
+}

@@ -1,0 +1,81 @@
+import type {
+  CycleDay,
+  CycleDayChange,
+  Submission,
+  Treatment,
+  TreatmentChange,
+  TreatmentLog,
+} from '@/services/api/generated';
+
+import type { Resource } from './types';
+
+export type Draft = Pick<Submission, 'id' | 'kind' | 'versionId' | 'answers'>;
+
+export const draftResource: Resource<Draft, Draft> = {
+  name: 'drafts',
+  getKey: (draft) => draft.kind,
+  getPartition: (draft) => draft.kind,
+  applyChange: (draft, change) => ({
+    ...change,
+    ...draft,
+    answers: { ...draft?.answers, ...change.answers },
+  }),
+  listFields: (change) => Object.keys(change.answers),
+  async uploadChanges(api, changes) {
+    for (const { id, versionId, answers, updatedAt } of changes) {
+      await api.saveDraft({ path: { id }, body: { versionId, answers, updatedAt } });
+    }
+    return changes.map(() => ({}));
+  },
+  async pullItems(api) {
+    const { data } = await api.listSubmissions({ query: { status: 'draft' } });
+    return { items: data.submissions, syncVersion: 0, isComplete: true };
+  },
+};
+
+export const cycleDayResource: Resource<CycleDay, Omit<CycleDayChange, 'updatedAt'>> = {
+  name: 'cycleDays',
+  getKey: (day) => day.date,
+  getPartition: getMonth,
+  applyChange: (day, change) => ({ ...day, ...change }),
+  listFields: Object.keys,
+  uploadChanges: async (api, changes) =>
+    (await api.saveCycleDays({ body: { changes } })).data.results,
+  async pullItems(api, sinceVersion) {
+    const { data } = await api.listCycleDays({ query: { sinceVersion } });
+    return { items: data.cycleDays, syncVersion: data.syncVersion };
+  },
+};
+
+export const treatmentResource: Resource<Treatment, Omit<TreatmentChange, 'updatedAt'>> = {
+  name: 'treatments',
+  getKey: (treatment) => treatment.id,
+  getPartition: () => 'all',
+  // The first change of a treatment carries every required field.
+  applyChange: (treatment, change) => ({ ...treatment, ...change }) as Treatment,
+  listFields: Object.keys,
+  uploadChanges: async (api, changes) =>
+    (await api.saveTreatments({ body: { changes } })).data.results,
+  async pullItems(api, sinceVersion) {
+    const { data } = await api.listTreatments({ query: { sinceVersion } });
+    return { items: data.treatments, syncVersion: data.syncVersion };
+  },
+};
+
+export const treatmentLogResource: Resource<TreatmentLog, TreatmentLog> = {
+  name: 'treatmentLogs',
+  getKey: (log) => `${log.treatmentId} ${log.date}`,
+  getPartition: getMonth,
+  applyChange: (_log, change) => change,
+  listFields: Object.keys,
+  uploadChanges: async (api, changes) =>
+    (await api.saveTreatmentLogs({ body: { changes } })).data.results,
+  async pullItems(api, sinceVersion) {
+    const { data } = await api.listTreatmentLogs({ query: { sinceVersion } });
+    return { items: data.treatmentLogs, syncVersion: data.syncVersion };
+  },
+};
+
+function getMonth({ date }: { date: string }): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
