@@ -1,0 +1,18 @@
+import type { Tone } from '@/constants/theme';
+
+import { Disc } from './Disc';
+
+interface AvatarProps {
+  name: string | undefined;
+  tone?: Tone;
+  size?: number;
+}
+
+export function Avatar({ name = '', ...props }: AvatarProps) {
+  const initials = name
+    .split(' ', 2)
+    .map(([firstCharacter]) => firstCharacter)
+    .join('')
+    .toUpperCase();
+  return <Disc text={initials} icon={initials ? undefined : 'user'} {...props} />;
+}

@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+
+import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+
+import { playSelectionHaptic } from './haptics';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useColors } from './useColors';
+
+interface SegmentedControlProps<Value extends string> {
+  /** In display order. */
+  labels: Record<Value, string>;
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  labels,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const colors = useColors();
+  return (
+    <Row role="tablist" wrap style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
+      {(Object.keys(labels) as Value[]).map((segment) => {
+        const isSelected = segment === value;
+        return (
+          <Touchable
+            key={segment}
+            role="tab"
+            aria-selected={isSelected}
+            hitSlop={{ top: SPACING.xs, bottom: SPACING.xs }}
+            onPress={() => {
+              playSelectionHaptic();
+              onChange(segment);
+            }}
+            style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}
+          >
+            <Text
+              weight={isSelected ? 'semibold' : 'medium'}
+              color={isSelected ? 'text' : 'textSecondary'}
+              style={styles.label}
+            >
+              {labels[segment]}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { padding: SPACING.xs, borderRadius: RADII.card },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: '30%',
+    minHeight: TOUCH_TARGET - 2 * SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.pill,
+  },
+  label: { fontSize: 14 },
+});

@@ -1,0 +1,36 @@
+import { useWindowDimensions } from 'react-native';
+
+import { RADII, SPACING } from '@/constants/theme';
+
+import { Card } from './Card';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+const MIN_TILE_WIDTH = 84;
+
+/** A row of figures that wraps when the text is large. */
+export function StatTiles({ stats }: { stats: { value: string; label: string }[] }) {
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <Row wrap gap="sm" align="stretch">
+      {stats.map(({ value, label }) => (
+        <Card
+          key={label}
+          accessible
+          style={{
+            flexGrow: 1,
+            flexBasis,
+            gap: 0,
+            padding: SPACING.md,
+            borderRadius: RADII.option,
+          }}
+        >
+          <Text variant="heading">{value}</Text>
+          <Text variant="caption" color="textSecondary">
+            {label}
+          </Text>
+        </Card>
+      ))}
+    </Row>
+  );
+}
