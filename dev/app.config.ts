@@ -2,7 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 import production from '../app.json';
 
-const { name, slug, version, orientation, userInterfaceStyle, experiments } = production.expo;
+const { name, slug, version, orientation, userInterfaceStyle, experiments } =
+  production.expo as ExpoConfig;
 
 const config: ExpoConfig = {
   name,

@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useServices } from './useServices';
+
+/** Asks before back, swipe or close discards what she entered. */
+export function useDiscardPrompt(hasUnsavedInput: boolean): void {
+  const navigation = useNavigation();
+  const { dialogs } = useServices();
+  usePreventRemove(hasUnsavedInput, async ({ data }) => {
+    const isConfirmed = await dialogs.confirmAction({
+      title: 'Discard your changes?',
+      message: 'What you entered has not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+}
+
+/** Guards a form's unsaved input, and goes back once it is saved. */
+export function useFormExit({ isDirty, isSaved }: { isDirty: boolean; isSaved: boolean }): void {
+  const navigation = useNavigation();
+  useDiscardPrompt(isDirty && !isSaved);
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+}

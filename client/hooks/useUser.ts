@@ -1,0 +1,27 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { type ProfileForm, toProfileInput } from '@/lib/profile/profileForm';
+import type { User } from '@/services/api/generated';
+import { USER_QUERY_KEY } from '@/services/api/queryClient';
+
+import { useAccount } from './useSession';
+
+export function useUserQuery() {
+  const { api } = useAccount();
+  return useQuery({ queryKey: USER_QUERY_KEY, queryFn: async () => (await api.getMe()).data });
+}
+
+/** The navigator mounts a signed-in screen only once the user has loaded. */
+export function useUser(): User {
+  const { data } = useUserQuery();
+  if (!data) throw new Error('useUser was called before the user query resolved');
+  return data;
+}
+
+export function useSaveProfileMutation() {
+  const { api, queryClient } = useAccount();
+  return useMutation({
+    mutationFn: async (form: ProfileForm) => api.updateMe({ body: toProfileInput(form) }),
+    onSuccess: ({ data }) => queryClient.setQueryData(USER_QUERY_KEY, data),
+  });
+}

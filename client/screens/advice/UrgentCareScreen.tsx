@@ -1,0 +1,110 @@
+import { useState } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import type { IconName } from '@/components/Icon';
+import { Row } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { type Tone, TONES } from '@/constants/theme';
+import {
+  EMERGENCY_NUMBERS,
+  EMERGENCY_SIGNS,
+  PROMPT_APPOINTMENT_SIGNS,
+  SAME_DAY_SIGNS,
+} from '@/constants/urgentCare';
+import { useServices } from '@/hooks/useServices';
+import { useUser } from '@/hooks/useUser';
+import { getCountryName } from '@/lib/profile/countries';
+
+export function UrgentCareScreen() {
+  return (
+    <Screen footer={<EmergencyCall />}>
+      <Text color="textSecondary">
+        Never put these signs down to your period or to endometriosis. Avens is not an emergency
+        service.
+      </Text>
+      <SignsCard
+        icon="phone-call"
+        tone="primary"
+        title="Call emergency services"
+        subtitle="Right away"
+        signs={EMERGENCY_SIGNS}
+      />
+      <SignsCard
+        icon="clock"
+        tone="warning"
+        title="Get medical advice now"
+        subtitle="From a doctor or an urgent care line"
+        signs={SAME_DAY_SIGNS}
+      />
+      <SignsCard
+        icon="calendar"
+        tone="neutral"
+        title="See a doctor soon"
+        subtitle="In the next few days"
+        signs={PROMPT_APPOINTMENT_SIGNS}
+      />
+    </Screen>
+  );
+}
+
+function EmergencyCall() {
+  const { links } = useServices();
+  const { country = '' } = useUser();
+  const [hasDialFailed, setHasDialFailed] = useState(false);
+  const phoneNumber = EMERGENCY_NUMBERS.get(country);
+  if (!phoneNumber)
+    return (
+      <Banner
+        tone="primary"
+        icon="phone"
+        message="In an emergency, call your local emergency number."
+      />
+    );
+  return (
+    <>
+      {hasDialFailed && (
+        <Banner
+          tone="primary"
+          icon="phone-off"
+          message={`This device cannot place the call. Dial ${phoneNumber} from any phone.`}
+        />
+      )}
+      <Button
+        icon="phone"
+        label={`Call ${phoneNumber}`}
+        onPress={() => links.dialNumber(phoneNumber).catch(() => setHasDialFailed(true))}
+      />
+      <Text variant="caption" color="textSecondary" align="center">
+        Emergency number · {getCountryName(country)}
+      </Text>
+    </>
+  );
+}
+
+interface SignsCardProps {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  subtitle: string;
+  signs: string[];
+}
+
+function SignsCard({ signs, ...heading }: SignsCardProps) {
+  return (
+    <Card>
+      <ListRow isDense {...heading} />
+      {signs.map((sign) => (
+        <Row key={sign} gap="md" align="flex-start">
+          <Text aria-hidden weight="bold" color={TONES[heading.tone].icon}>
+            •
+          </Text>
+          <Text grow>{sign}</Text>
+        </Row>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,111 @@
+import { useLayoutEffect } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Disclaimer } from '@/components/Disclaimer';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { Meter } from '@/components/Meter';
+import { ScreenQueryBoundary } from '@/components/QueryBoundary';
+import { Screen } from '@/components/Screen';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { BAND_EXPLANATIONS, BAND_LABELS, BAND_TONES, RESULT_NAMES } from '@/constants/screening';
+import { useDraft, useOpenQuestionnaire } from '@/hooks/useQuestionnaire';
+import { useResultQuery } from '@/hooks/useResults';
+import { formatDate } from '@/lib/date/formatDate';
+import type { ScreeningResult } from '@/lib/screening/results';
+import type { ScreenProps } from '@/navigation/types';
+
+import { FlaggedAnswersCard } from './FlaggedAnswersCard';
+import { ScoreGauge } from './ScoreGauge';
+
+export function ResultScreen({ route, navigation }: ScreenProps<'Result'>) {
+  const resultQuery = useResultQuery(route.params.submissionId);
+  return (
+    <ScreenQueryBoundary query={resultQuery} skeleton={[340, 180]}>
+      {(result) => <ResultDetails result={result} navigation={navigation} />}
+    </ScreenQueryBoundary>
+  );
+}
+
+function ResultDetails({
+  result,
+  navigation,
+}: { result: ScreeningResult } & Pick<ScreenProps<'Result'>, 'navigation'>) {
+  const { kind, band } = result;
+  const openQuestionnaire = useOpenQuestionnaire();
+  const hasDraft = useDraft(kind) !== undefined;
+  const offersRiskScore = kind === 'wellness' && band !== 'low';
+  const openBooking = () => navigation.navigate('Booking');
+  useLayoutEffect(
+    () => navigation.setOptions({ title: `Your ${RESULT_NAMES[kind].toLowerCase()}` }),
+    [navigation, kind],
+  );
+
+  return (
+    <Screen
+      footer={
+        <>
+          {offersRiskScore ? (
+            <Button label="Get your risk score" onPress={() => openQuestionnaire('risk')} />
+          ) : (
+            <Button label="Book a consultation" onPress={openBooking} />
+          )}
+          <Button
+            variant="plain"
+            size="small"
+            label="See your advice"
+            onPress={() =>
+              navigation.popTo('PatientTabs', { screen: 'Learn', params: { section: 'advice' } })
+            }
+          />
+        </>
+      }
+    >
+      <Card align="center" gap="sm">
+        <ScoreGauge score={result.score} bandCuts={result.bandCuts} />
+        <Tag label={BAND_LABELS[kind][band]} tone={BAND_TONES[band]} />
+        <Text align="center">{BAND_EXPLANATIONS[kind][band]}</Text>
+        <Text variant="caption" color="textSecondary" align="center">
+          {formatDate(result.submittedAt, 'full')} · Questionnaire version {result.version}
+        </Text>
+      </Card>
+      <Disclaimer />
+      {result.shouldSeeProfessional && <FlaggedAnswersCard answers={result.answerDetails} />}
+      <Card>
+        <Text role="heading" variant="subheading">
+          What shaped your {kind === 'risk' ? 'score' : 'result'}
+        </Text>
+        {result.sections.map(({ section, points, maxPoints }) => (
+          <Meter
+            key={section}
+            label={section}
+            valueText={`${points} of ${maxPoints}`}
+            value={points}
+            maxValue={maxPoints}
+          />
+        ))}
+        <Text variant="caption" color="textSecondary">
+          These points add up what you reported. They are not the chance that you have
+          endometriosis.
+        </Text>
+      </Card>
+      <ListCard>
+        <ListRow
+          icon="list"
+          title="Your answers"
+          onPress={() => navigation.navigate('ResultAnswers', { submissionId: result.id })}
+        />
+        {offersRiskScore && (
+          <ListRow icon="heart" title="Book a consultation" onPress={openBooking} />
+        )}
+        <ListRow
+          icon="refresh-cw"
+          title={hasDraft ? 'Continue your retake' : 'Take it again'}
+          onPress={() => openQuestionnaire(kind)}
+        />
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,127 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { Bouquet } from '@/components/artwork/Bouquet';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { playSuccessHaptic } from '@/components/haptics';
+import { IconButton } from '@/components/IconButton';
+import { Column, Row } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { TextLink } from '@/components/TextLink';
+import { useIsCompact } from '@/components/useIsCompact';
+import { SPACING } from '@/constants/theme';
+import { usePriceQuery, usePurchaseMutation } from '@/hooks/useBilling';
+import { useServices } from '@/hooks/useServices';
+import { useIsEntitled, useSubscriptionQuery } from '@/hooks/useSubscription';
+import type { ScreenProps } from '@/navigation/types';
+
+import { Price } from './Price';
+import { PurchaseNotice } from './PurchaseNotice';
+
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
+  const { config, links } = useServices();
+  const priceQuery = usePriceQuery();
+  const purchase = usePurchaseMutation();
+  const hasLapsed = useSubscriptionQuery().data?.status === 'expired';
+  const isEntitled = useIsEntitled();
+  const isFocused = useIsFocused();
+  const isCompact = useIsCompact();
+  const pendingAction = purchase.isPending ? purchase.variables : undefined;
+
+  useEffect(() => {
+    if (!isEntitled || !isFocused) return;
+    playSuccessHaptic();
+    navigation.goBack();
+  }, [isEntitled, isFocused, navigation]);
+
+  return (
+    <Screen
+      chrome="none"
+      background="heroBackground"
+      header={
+        <Row
+          justify="space-between"
+          style={{ marginHorizontal: -SPACING.md, marginVertical: -SPACING.xs }}
+        >
+          <IconButton icon="x" label="Close" color="onHero" onPress={navigation.goBack} />
+          <Button
+            variant="plainOnHero"
+            size="small"
+            label="Restore"
+            isBusy={pendingAction === 'restore'}
+            isDisabled={pendingAction === 'subscribe'}
+            onPress={() => purchase.mutate('restore')}
+          />
+        </Row>
+      }
+      footer={
+        <Column gap="md">
+          <PurchaseNotice outcome={purchase.data} error={purchase.error} />
+          <Price query={priceQuery} />
+          <Button
+            label="Subscribe"
+            isBusy={pendingAction === 'subscribe'}
+            isDisabled={!priceQuery.data || pendingAction === 'restore'}
+            onPress={() => purchase.mutate('subscribe')}
+          />
+          <Row gap="xxl" justify="center">
+            <TextLink
+              label="Terms"
+              color="onHeroSecondary"
+              onPress={() => links.openPage(config.termsUrl)}
+            />
+            <TextLink
+              label="Privacy"
+              color="onHeroSecondary"
+              onPress={() => navigation.navigate('PrivacyNotice')}
+            />
+          </Row>
+        </Column>
+      }
+    >
+      <Column align="center" justify="center" gap="xs" style={{ flexGrow: 1 }}>
+        {!isCompact && <Bouquet size={168} />}
+        <Text role="heading" variant="title" color="onHero" style={{ marginTop: SPACING.sm }}>
+          Avens Plus
+        </Text>
+        <Text color="onHeroSecondary" align="center">
+          {hasLapsed
+            ? 'Your subscription has ended. What you recorded is still yours to read and export.'
+            : 'Everything you need to be heard.'}
+        </Text>
+      </Column>
+      <Card gap="lg">
+        <ListRow
+          isDense
+          icon="activity"
+          tone="primary"
+          title="Your risk score"
+          subtitle="What your symptoms suggest"
+        />
+        <ListRow
+          isDense
+          icon="calendar"
+          title="Cycle and symptom diary"
+          subtitle="Works without a connection"
+        />
+        <ListRow
+          isDense
+          icon="bell"
+          tone="success"
+          title="Treatment reminders"
+          subtitle="Discreet on your lock screen"
+        />
+        <ListRow
+          isDense
+          icon="trending-up"
+          tone="warning"
+          title="Trends for your doctor"
+          subtitle="See how pain follows your cycle"
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import Constants from 'expo-constants';
+
+import { createDeviceServices } from '@/services/device/createDeviceServices';
+
+import { createFakeCallService } from '../fakes/call';
+import { buildApiUrl, type Host } from '../host';
+
+export const host: Host = {
+  apiUrl: buildApiUrl(new URL(`http://${Constants.expoConfig?.hostUri}`).hostname),
+  // Expo Go has its own Google Maps key, and no WebRTC.
+  services: { ...createDeviceServices({ hasGoogleMapsKey: true }), call: createFakeCallService() },
+};
