@@ -1,0 +1,102 @@
+import { test } from '@playwright/test';
+
+import { answerQuestions, getButton, getText, openTab, signIn } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+import {
+  buildAnswers,
+  createPatient,
+  createSubscriber,
+  HIGH_RISK_ANSWERS,
+  submitQuestionnaire,
+} from '../support/users';
+
+test('wellness test', async ({ page, context }) => {
+  const patient = await createPatient();
+  const { labels } = await buildAnswers(patient, 'wellness', {
+    period_pain: 'severe',
+    missed_activities: 'most',
+    painkillers: 'partly',
+  });
+  await signIn(page, patient);
+  await captureScreen(getText(page, 'Your journey'), 'home-new');
+  await getButton(page, 'Start the test').click();
+  await captureScreen(getButton(page, 'Start'), 'screening-intro');
+  await getButton(page, 'Start').click();
+  await answerQuestions(page, labels);
+  await getButton(page, /keep you from work/).click();
+  await captureScreen(getText(page, '5 of 8'), 'screening-question');
+  await page.getByRole('radio', { checked: true }).click();
+  await context.setOffline(true);
+  await getButton(page, 'See my result').click();
+  await captureScreen(page.getByRole('alert'), 'screening-review-offline');
+  await context.setOffline(false);
+  await getButton(page, 'See my result').click();
+  await captureScreen(getButton(page, 'See your advice'), 'screening-result-wellness');
+});
+
+test('high risk score', async ({ page, context }) => {
+  const subscriber = await createSubscriber({ displayName: 'Maximiliana-Alexandra de la Tour' });
+  await submitQuestionnaire(subscriber, 'wellness');
+  await submitQuestionnaire(subscriber, 'risk', HIGH_RISK_ANSWERS);
+  await signIn(page, subscriber);
+  await captureScreen(getText(page, '2 of 5 done'), 'home-long-name');
+  await getButton(page, /Risk score/).click();
+  await captureScreen(getButton(page, 'See your advice'), 'screening-result-high');
+  await captureScreen(getButton(page, 'Take it again'), 'screening-result-sections');
+  await getButton(page, 'Your answers').click();
+  await captureScreen(getText(page, 'Risk score 65'), 'screening-answers');
+  await page.getByLabel(/back$/).filter({ visible: true }).click();
+  await getButton(page, 'See your advice').click();
+  await captureScreen(getText(page, 'not a diagnosis'), 'advice');
+  await context.setOffline(true);
+  await openTab(page, 'Home');
+  await captureScreen(page.getByRole('alert'), 'home-offline');
+  await getButton(page, 'When to get help now').click();
+  await captureScreen(getButton(page, 'Call 15'), 'advice-urgent-care');
+});
+
+test('low risk score', async ({ page }) => {
+  const subscriber = await createSubscriber();
+  await submitQuestionnaire(subscriber, 'risk', { bowel_pain: 'most' });
+  await signIn(page, subscriber);
+  await getButton(page, /Risk score/).click();
+  await captureScreen(getButton(page, 'See your advice'), 'screening-result-low');
+});
+
+test('paywall', async ({ page }) => {
+  const setBilling = (controls: object) =>
+    page.evaluate((values) => Object.assign(globalThis.avensDev.billing, values), controls);
+  await signIn(page, await createPatient());
+  await setBilling({ isStoreReachable: false });
+  await getButton(page, /Risk score/).click();
+  await captureScreen(page.getByRole('alert'), 'paywall-no-price');
+  await setBilling({ isStoreReachable: true });
+  await getButton(page, 'Try again').click();
+  await captureScreen(getText(page, '€4.99'), 'paywall');
+  for (const [purchaseOutcome, message] of Object.entries({
+    cancelled: 'cancelled',
+    pending: 'approval',
+    refused: 'could not complete',
+  })) {
+    await setBilling({ purchaseOutcome });
+    await getButton(page, 'Subscribe').click();
+    await captureScreen(getText(page, message), `paywall-${purchaseOutcome}`);
+  }
+});
+
+test('loading, failed and empty', async ({ page }) => {
+  await page.route('**/exams', () => undefined);
+  await page.route('**/advice', (route) => route.abort());
+  await signIn(page, await createPatient());
+  await captureScreen(page.getByRole('progressbar').last(), 'home-loading');
+  await page.route('**/exams', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+  );
+  await page.reload();
+  await captureScreen(getText(page, 'This did not load'), 'home-error');
+  await openTab(page, 'Learn');
+  await captureScreen(getText(page, "You're offline"), 'advice-offline');
+  await page.unroute('**/advice');
+  await getButton(page, 'Try again').click();
+  await captureScreen(getText(page, 'Advice that fits you'), 'advice-empty');
+});

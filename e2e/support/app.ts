@@ -1,0 +1,33 @@
+import { expect, type Page } from '@playwright/test';
+
+import { SIGN_IN_CODE } from './users';
+
+export const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+/** Screens below the top of the stack stay in the document, so this keeps only what is visible. */
+export const getText = (page: Page, text: string | RegExp) =>
+  page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+
+export const openTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name, exact: true }).click();
+
+export async function requestCode(page: Page, email: string) {
+  await page.goto('/');
+  await page.getByLabel('Email address').fill(email);
+  await getButton(page, 'Send me a code').click();
+}
+
+export async function signIn(page: Page, { email }: { email: string }) {
+  await requestCode(page, email);
+  await page.getByLabel('Six-digit code').fill(SIGN_IN_CODE);
+  await expect(page.getByLabel('Six-digit code')).toBeHidden();
+}
+
+/** Chooses one option per question, from the first question on. */
+export async function answerQuestions(page: Page, labels: string[]) {
+  for (const [index, name] of labels.entries()) {
+    await expect(getText(page, new RegExp(`^${index + 1} of \\d+$`))).toBeVisible();
+    await page.getByRole('radio', { name, exact: true }).click();
+  }
+}
