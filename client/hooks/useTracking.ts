@@ -1,0 +1,51 @@
+import { useMutation } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import { AppError } from '@/lib/errors/AppError';
+import type { QueryState } from '@/lib/query/combineQueries';
+import type { CycleDay, Treatment, TreatmentLog } from '@/services/api/generated';
+import type { Collection } from '@/services/sync/collection';
+
+import { useAccount } from './useSession';
+
+export interface TrackingData {
+  cycleDays: CycleDay[];
+  treatments: Treatment[];
+  treatmentLogs: TreatmentLog[];
+}
+
+export function useCycleDays(): CycleDay[] {
+  return useItems(useAccount().sync.collections.cycleDays);
+}
+
+export function useTreatments(): Treatment[] {
+  return useItems(useAccount().sync.collections.treatments);
+}
+
+export function useTreatmentLogs(): TreatmentLog[] {
+  return useItems(useAccount().sync.collections.treatmentLogs);
+}
+
+/** Has no data before the first pull, unless the device already holds a record. */
+export function useTrackingQuery(): QueryState<TrackingData> {
+  const { sync } = useAccount();
+  const cycleDays = useCycleDays();
+  const treatments = useTreatments();
+  const treatmentLogs = useTreatmentLogs();
+  // Collections are pulled in order, and treatmentLogs is the last of the three.
+  const hasPulled = useStore(sync.collections.treatmentLogs.store, (state) => state.hasPulled);
+  const failure = useStore(sync.status, (status) => status.failure);
+  const syncMutation = useMutation({ mutationFn: () => sync.syncAll() });
+  const hasData = hasPulled || cycleDays.length + treatments.length > 0;
+  return {
+    data: hasData ? { cycleDays, treatments, treatmentLogs } : undefined,
+    error: failure ? new AppError(failure) : null,
+    isFetching: syncMutation.isPending,
+    refetch: () => syncMutation.mutateAsync(),
+  };
+}
+
+function useItems<Item, Change>(collection: Collection<Item, Change>): Item[] {
+  const items = useStore(collection.store, (state) => state.items);
+  return [...items.values()];
+}
