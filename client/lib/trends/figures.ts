@@ -5,6 +5,8 @@ import type { CalendarDate, CycleDay } from '@/services/api/generated';
 export const TREND_DAY_COUNT = 90;
 /** The fewest logged days behind an average, a share or a chart. */
 export const MIN_LOGGED_DAY_COUNT = 3;
+export const MAX_PAIN = 10;
+export const MIN_SEVERE_PAIN = 7;
 
 /** A result with the number of logged days it rests on. */
 export type Figure<Value> =
@@ -52,5 +54,15 @@ export function countMissedDays(cycleDays: readonly CycleDay[]): Figure<number> 
     impacts.length,
     1,
     () => impacts.filter((impact) => impact === 'missed').length,
+  );
+}
+
+/** Rests on the days that have a pain level. A count is exact, so one day is enough. */
+export function countSevereDays(cycleDays: readonly CycleDay[]): Figure<number> {
+  const painLevels = cycleDays.flatMap((day) => day.pain ?? []);
+  return createFigure(
+    painLevels.length,
+    1,
+    () => painLevels.filter((pain) => pain >= MIN_SEVERE_PAIN).length,
   );
 }

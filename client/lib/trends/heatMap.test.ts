@@ -26,7 +26,11 @@ test('indexes cells by cycle day', () => {
   ]);
 });
 
-test('marks a cycle of over 45 days as truncated', () => {
+test('keeps every day of a 50-day cycle', () => {
+  expect(buildRows([50])[1]?.cells).toHaveLength(50);
+});
+
+test('marks a cycle of over 63 days as truncated', () => {
   expect(buildRows([117])[1]).toMatchObject({ cycleLength: 117, isTruncated: true });
 });
 

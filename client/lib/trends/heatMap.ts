@@ -1,5 +1,5 @@
 import { RECENT_CYCLE_COUNT } from '@/lib/cycle/cycles';
-import { findPeriods, MAX_CYCLE_LENGTH } from '@/lib/cycle/periods';
+import { findPeriods } from '@/lib/cycle/periods';
 import { countDaysBetween } from '@/lib/date/calendarDate';
 import { listDates } from '@/lib/date/listDates';
 import type { CalendarDate, CycleDay } from '@/services/api/generated';
@@ -7,13 +7,16 @@ import type { CalendarDate, CycleDay } from '@/services/api/generated';
 import { createFigure, type Figure, MIN_LOGGED_DAY_COUNT, selectLoggedDays } from './figures';
 import type { PainPoint } from './trends';
 
+/** Long cycles keep their premenstrual days, while a gap in the diary cannot shrink every cell. */
+export const MAX_HEAT_MAP_DAY_COUNT = 63;
+
 export interface HeatMapRow {
   startDate: CalendarDate;
   /** Null for the cycle in progress. */
   cycleLength: number | null;
   /** Index 0 is cycle day 1. */
   cells: PainPoint[];
-  /** True when the cycle runs past day 45, where `cells` ends. */
+  /** True when the cycle runs past `MAX_HEAT_MAP_DAY_COUNT`, where `cells` ends. */
   isTruncated: boolean;
 }
 
@@ -32,7 +35,7 @@ export function buildPainHeatMap(
     const nextPeriod = periods[periodIndex + 1];
     const cycleLength = nextPeriod ? countDaysBetween(startDate, nextPeriod.startDate) : null;
     const dayCount = cycleLength ?? countDaysBetween(startDate, today) + 1;
-    const cells = listDates(startDate, Math.min(dayCount, MAX_CYCLE_LENGTH)).map((date) => ({
+    const cells = listDates(startDate, Math.min(dayCount, MAX_HEAT_MAP_DAY_COUNT)).map((date) => ({
       date,
       pain: painByDate.get(date) ?? null,
       isPeriod: date <= endDate,

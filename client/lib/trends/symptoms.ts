@@ -1,6 +1,6 @@
-import { SYMPTOMS } from '@/constants/tracking';
+import { PAIN_LOCATIONS, SYMPTOMS } from '@/constants/tracking';
 import { addCalendarDays } from '@/lib/date/calendarDate';
-import type { CalendarDate, CycleDay, Symptom } from '@/services/api/generated';
+import type { CalendarDate, CycleDay, PainLocation, Symptom } from '@/services/api/generated';
 
 import {
   createFigure,
@@ -12,6 +12,11 @@ import {
 
 export interface SymptomCount {
   symptom: Symptom;
+  dayCount: number;
+}
+
+export interface PainLocationCount {
+  location: PainLocation;
   dayCount: number;
 }
 
@@ -34,6 +39,16 @@ function countSymptomDays(cycleDays: readonly CycleDay[], symptom: Symptom): num
 /** The symptoms that occur, most frequent first, ties in display order. */
 export function countSymptoms(cycleDays: readonly CycleDay[]): SymptomCount[] {
   return SYMPTOMS.map((symptom) => ({ symptom, dayCount: countSymptomDays(cycleDays, symptom) }))
+    .filter(({ dayCount }) => dayCount > 0)
+    .sort((first, second) => second.dayCount - first.dayCount);
+}
+
+/** The locations that occur, most frequent first, ties in display order. */
+export function countPainLocations(cycleDays: readonly CycleDay[]): PainLocationCount[] {
+  return PAIN_LOCATIONS.map((location) => ({
+    location,
+    dayCount: cycleDays.filter((day) => day.painLocations?.includes(location)).length,
+  }))
     .filter(({ dayCount }) => dayCount > 0)
     .sort((first, second) => second.dayCount - first.dayCount);
 }

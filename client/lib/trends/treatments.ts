@@ -14,13 +14,13 @@ import {
 const MIN_COMPARISON_DAY_COUNT = 14;
 const USAGE_MONTH_COUNT = 6;
 
-interface ComparisonSide {
+export interface ComparisonSide {
   loggedDayCount: number;
   averagePain: Figure<number>;
   missedDays: Figure<number>;
 }
 
-interface MonthlyUsage {
+export interface MonthlyUsage {
   monthStartDate: CalendarDate;
   dayCount: number;
 }

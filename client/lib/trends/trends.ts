@@ -6,6 +6,7 @@ import type { CalendarDate, CycleDay } from '@/services/api/generated';
 import {
   calculateAveragePain,
   countMissedDays,
+  countSevereDays,
   createFigure,
   type Figure,
   MIN_LOGGED_DAY_COUNT,
@@ -14,7 +15,9 @@ import {
 } from './figures';
 import {
   calculateSymptomShares,
+  countPainLocations,
   countSymptoms,
+  type PainLocationCount,
   type SymptomCount,
   type SymptomShare,
 } from './symptoms';
@@ -31,13 +34,17 @@ export interface Trends {
   endDate: CalendarDate;
   /** Days with at least one logged field. */
   loggedDayCount: number;
+  /** The logged days that fall in a period. */
+  periodDayCount: number;
   /** One point per date, oldest first. */
   painSeries: Figure<PainPoint[]>;
   periodPain: Figure<number>;
   otherPain: Figure<number>;
+  severeDays: Figure<number>;
   missedDays: Figure<number>;
   symptomCounts: Figure<SymptomCount[]>;
   symptomShares: SymptomShare[];
+  painLocationCounts: PainLocationCount[];
 }
 
 /** The figures of the 90 days that end with `today`. `cycleDays` is the whole diary, in any order. */
@@ -55,6 +62,7 @@ export function calculateTrends(cycleDays: readonly CycleDay[], today: CalendarD
     startDate,
     endDate: today,
     loggedDayCount: loggedDays.length,
+    periodDayCount: periodDays.length,
     painSeries: createFigure(painByDate.size, MIN_LOGGED_DAY_COUNT, () =>
       listDates(startDate, TREND_DAY_COUNT).map((date) => ({
         date,
@@ -64,10 +72,12 @@ export function calculateTrends(cycleDays: readonly CycleDay[], today: CalendarD
     ),
     periodPain: calculateAveragePain(periodDays),
     otherPain: calculateAveragePain(otherDays),
+    severeDays: countSevereDays(loggedDays),
     missedDays: countMissedDays(loggedDays),
     symptomCounts: createFigure(loggedDays.length, MIN_LOGGED_DAY_COUNT, () =>
       countSymptoms(loggedDays),
     ),
     symptomShares: calculateSymptomShares(periodDays, otherDays),
+    painLocationCounts: countPainLocations(loggedDays),
   };
 }

@@ -1,0 +1,39 @@
+import type { CycleSummary } from '@/lib/cycle/summary';
+import { formatCount } from '@/lib/text/formatCount';
+
+import { NO_VALUE, type Stat } from './figureText';
+
+/** "27–31", or "28" when every cycle has the same length. */
+export function formatLengthRange({
+  shortest,
+  longest,
+}: {
+  shortest: number;
+  longest: number;
+}): string {
+  return shortest === longest ? String(shortest) : `${shortest}–${longest}`;
+}
+
+/** Without a typical length (one cycle, or cycles out of range), the first figure is the range. */
+export function listCycleStats({ typical, recent, cycleCount }: CycleSummary): Stat[] {
+  const getCaption = (count: number | undefined) =>
+    count ? `From ${formatCount(count, 'cycle')}` : 'Needs 2 periods';
+  const range = recent ? formatLengthRange(recent) : NO_VALUE;
+  return [
+    {
+      label: 'Days per cycle',
+      value: typical ? String(typical.cycleLength) : range,
+      caption: getCaption((typical ?? recent)?.cycleCount),
+    },
+    {
+      label: 'Days per period',
+      value: recent ? String(recent.periodLength) : NO_VALUE,
+      caption: getCaption(recent?.cycleCount),
+    },
+    {
+      label: cycleCount === 1 ? 'Cycle recorded' : 'Cycles recorded',
+      value: String(cycleCount),
+      caption: recent ? `Lately ${range} days` : 'None yet',
+    },
+  ];
+}

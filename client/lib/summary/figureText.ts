@@ -1,0 +1,69 @@
+import { formatDate } from '@/lib/date/formatDate';
+import { formatCount } from '@/lib/text/formatCount';
+import { type Figure, MAX_PAIN, MIN_SEVERE_PAIN } from '@/lib/trends/figures';
+import type { Trends } from '@/lib/trends/trends';
+
+/** Shown in place of a figure that the data does not support. */
+export const NO_VALUE = '–';
+
+export interface Stat {
+  value: string;
+  label: string;
+  /** The data that the figure rests on, or still needs. */
+  caption: string;
+}
+
+/** "6.4", "2.0". */
+export function formatAverage(average: number): string {
+  return average.toFixed(1);
+}
+
+/** "From 81 logged days". */
+export function formatLoggedDays(dayCount: number): string {
+  return `From ${formatCount(dayCount, 'logged day')}`;
+}
+
+export function createStat(
+  label: string,
+  figure: Figure<number>,
+  formatValue: (value: number) => string = String,
+): Stat {
+  if (figure.hasEnoughData) {
+    const caption = formatCount(figure.loggedDayCount, 'logged day');
+    return { label, value: formatValue(figure.value), caption };
+  }
+  const missingDayCount = figure.requiredDayCount - figure.loggedDayCount;
+  const caption =
+    figure.loggedDayCount === 0
+      ? 'Not logged'
+      : `Needs ${formatCount(missingDayCount, 'more day')}`;
+  return { label, value: NO_VALUE, caption };
+}
+
+/** The three headline figures. Without a period in range, every day is an "other" day. */
+export function listTrendStats(trends: Trends): Stat[] {
+  const painStats =
+    trends.periodDayCount > 0
+      ? [
+          createStat('Pain on period days', trends.periodPain, formatAverage),
+          createStat('Pain on other days', trends.otherPain, formatAverage),
+        ]
+      : [
+          createStat('Average pain', trends.otherPain, formatAverage),
+          createStat(`Days at ${MIN_SEVERE_PAIN} or more`, trends.severeDays),
+        ];
+  return [...painStats, createStat('Days of plans missed', trends.missedDays)];
+}
+
+/** The text alternative of the pain chart; empty when there is no chart. */
+export function describePainSeries({ painSeries, severeDays }: Trends): string {
+  if (!painSeries.hasEnoughData || !severeDays.hasEnoughData) return '';
+  const peak = painSeries.value.reduce((highest, point) =>
+    (point.pain ?? 0) >= (highest.pain ?? 0) ? point : highest,
+  );
+  if (!peak.pain) return 'No pain on any logged day.';
+  const peakText = `Pain peaked at ${peak.pain} out of ${MAX_PAIN}, most recently on ${formatDate(peak.date, 'dayMonth')}.`;
+  return severeDays.value === 0
+    ? peakText
+    : `${peakText} It was ${MIN_SEVERE_PAIN} or more on ${formatCount(severeDays.value, 'day')}.`;
+}
