@@ -1,0 +1,26 @@
+import { ListRow } from '@/components/ListRow';
+import { APPOINTMENT_STATUS_TAGS, MODE_ICONS } from '@/constants/care';
+import { describeConsultation, formatStart } from '@/lib/booking/formatAppointment';
+import type { Appointment } from '@/services/api/generated';
+
+interface AppointmentRowProps {
+  appointment: Appointment;
+  /** The result of useCurrentMinute. */
+  now: number;
+  onPress?: () => void;
+}
+
+/** A row of a ListCard. */
+export function AppointmentRow({ appointment, now, onPress }: AppointmentRowProps) {
+  return (
+    <ListRow
+      icon={MODE_ICONS[appointment.mode]}
+      title={formatStart(appointment, now)}
+      subtitle={describeConsultation(appointment)}
+      tag={APPOINTMENT_STATUS_TAGS[appointment.status]}
+      // The tag replaces the chevron, which would wrap the title.
+      trailing={false}
+      onPress={onPress}
+    />
+  );
+}

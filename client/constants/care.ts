@@ -1,0 +1,36 @@
+import type {
+  AppointmentStatus,
+  ConsultationMode,
+  ExamStatus,
+  ExamType,
+} from '@/services/api/generated';
+
+import type { Tone } from './theme';
+
+export const MODE_LABELS: Record<ConsultationMode, string> = {
+  video: 'Video',
+  centre: 'In-centre',
+};
+
+export const MODE_ICONS = { video: 'video', centre: 'map-pin' } as const;
+
+export const APPOINTMENT_STATUS_TAGS: Record<AppointmentStatus, { label: string; tone: Tone }> = {
+  booked: { label: 'Booked', tone: 'success' },
+  completed: { label: 'Done', tone: 'success' },
+  cancelled: { label: 'Cancelled', tone: 'neutral' },
+  no_show: { label: 'Missed', tone: 'warning' },
+};
+
+export const EXAM_TYPE_LABELS: Record<ExamType, string> = {
+  ultrasound: 'Ultrasound',
+  mri: 'MRI',
+  other: 'Other exam',
+};
+
+export const EXAM_TYPE_ICONS = { ultrasound: 'radio', mri: 'disc', other: 'clipboard' } as const;
+
+export const EXAM_STATUS_TAGS: Record<ExamStatus, { label: string; tone: Tone }> = {
+  planned: { label: 'Planned', tone: 'warning' },
+  done: { label: 'Done', tone: 'neutral' },
+  reviewed: { label: 'Reviewed', tone: 'success' },
+};
