@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
 
@@ -9,11 +9,15 @@ import { Text } from './Text';
 const MIN_TILE_WIDTH = 84;
 
 /** A row of figures that wraps when the text is large. */
-export function StatTiles({ stats }: { stats: { value: string; label: string }[] }) {
+export function StatTiles({
+  stats,
+}: {
+  stats: { value: string; label: string; caption?: string }[];
+}) {
   const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row wrap gap="sm" align="stretch">
-      {stats.map(({ value, label }) => (
+      {stats.map(({ value, label, caption }) => (
         <Card
           key={label}
           accessible
@@ -29,8 +33,17 @@ export function StatTiles({ stats }: { stats: { value: string; label: string }[]
           <Text variant="caption" color="textSecondary">
             {label}
           </Text>
+          {caption ? (
+            <Text variant="caption" color="textSecondary" style={styles.caption}>
+              {caption}
+            </Text>
+          ) : null}
         </Card>
       ))}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  caption: { marginTop: 'auto', paddingTop: SPACING.sm, fontSize: 11, lineHeight: 15 },
+});

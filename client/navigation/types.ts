@@ -13,7 +13,7 @@ export type PatientTabParamList = {
 
 export type MidwifeTabParamList = {
   Today: undefined;
-  Schedule: undefined;
+  Schedule: { date: CalendarDate } | undefined;
   Patients: undefined;
   Account: undefined;
 };
@@ -48,7 +48,7 @@ export type RootStackParamList = {
   ExportPdf: undefined;
 
   MidwifeTabs: NavigatorScreenParams<MidwifeTabParamList> | undefined;
-  PublishSlots: undefined;
+  PublishSlots: { date: CalendarDate } | undefined;
   Consultation: { appointmentId: string };
   ConsultationNote: { appointmentId: string };
   PatientSummary: { patientId: string };

@@ -2,6 +2,7 @@ import { AppError } from '@/lib/errors/AppError';
 import type { Services } from '@/services/types';
 
 import type { Cipher } from './cipher';
+import { createSerialExecutor } from './serialExecutor';
 
 const FORMAT_VERSION = 1;
 
@@ -63,7 +64,7 @@ export async function openEncryptedStorage(
   }
 
   let isClosed = false;
-  let previousWrite: Promise<unknown> = Promise.resolve();
+  const runSerially = createSerialExecutor();
   return {
     corruptNames,
     readEntry: <Value>(name: string) => values.get(name) as Value | undefined,
@@ -73,17 +74,15 @@ export async function openEncryptedStorage(
         .map(([, value]) => value as Value),
     async writeEntries(entries) {
       if (isClosed) throw new AppError('invalid_session');
-      const write = previousWrite.then(() => persistEntries(Object.entries(entries)));
-      previousWrite = Promise.allSettled([write]);
       try {
-        await write;
+        await runSerially(() => persistEntries(Object.entries(entries)));
       } catch (cause) {
         throw new AppError('storage_failed', { cause });
       }
     },
     async close() {
       isClosed = true;
-      await previousWrite;
+      await runSerially(() => Promise.resolve());
     },
   };
 }

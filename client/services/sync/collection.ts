@@ -3,13 +3,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '@/services/api/generated';
 import type { EncryptedStorage } from '@/services/storage/encryptedStorage';
 
-import { buildPartitionEntries } from './partitions';
+import { loadChangeQueue } from './changeQueue';
 import { loadReplica } from './replica';
 import type { PendingChange, Resource, Stamped } from './types';
 import { uploadBatch } from './uploadBatch';
 
 const UPLOAD_BATCH_SIZE = 250;
-const CHANGES_PER_ENTRY = 25;
 
 export interface CollectionState<Item, Change> {
   /** The server's records with the pending changes applied, so a pull never hides a change. */
@@ -39,13 +38,13 @@ export function loadCollection<Item, Change>(
   type Queue = PendingChange<Change>[];
 
   const replica = loadReplica(resource, storage);
-  const entryPrefix = `${resource.name}.queue.`;
-  const store = createStore(() => buildState(storage.readEntries<Queue>(entryPrefix).flat()));
-  const getQueue = () => store.getState().queue;
-  let lastSequence = getQueue().at(-1)?.sequence ?? 0;
+  const storedQueue = loadChangeQueue<Change>(resource.name, storage);
+  const changesBeingStored = new Set<Queue>();
+  const store = createStore(buildState);
+  let lastSequence = storedQueue.getChanges().at(-1)?.sequence ?? 0;
 
-  function buildState(unsortedQueue: Queue): CollectionState<Item, Change> {
-    const queue = [...unsortedQueue].sort((a, b) => a.sequence - b.sequence);
+  function buildState(): CollectionState<Item, Change> {
+    const queue = [storedQueue.getChanges(), ...changesBeingStored].flat();
     const items = new Map(replica.getItems());
     for (const { change } of queue) {
       const key = resource.getKey(change);
@@ -54,84 +53,72 @@ export function loadCollection<Item, Change>(
     return { items, queue, hasPulled: replica.hasPulled() };
   }
 
-  function replaceInMemory(removed: Queue, added: Queue): void {
-    const removedSequences = new Set(removed.map(({ sequence }) => sequence));
-    store.setState(
-      buildState([
-        ...getQueue().filter(({ sequence }) => !removedSequences.has(sequence)),
-        ...added,
-      ]),
-    );
+  async function updateQueue(update: (queue: Queue) => Queue): Promise<void> {
+    await storedQueue.updateChanges(update);
+    store.setState(buildState());
   }
 
-  async function replaceChanges(removed: Queue, added: Queue): Promise<void> {
-    replaceInMemory(removed, added);
-    const getEntryName = ({ sequence }: PendingChange<Change>) =>
-      entryPrefix + Math.floor(sequence / CHANGES_PER_ENTRY);
-    try {
-      await storage.writeEntries(
-        buildPartitionEntries(getQueue(), [...removed, ...added], getEntryName),
-      );
-    } catch (error) {
-      replaceInMemory(added, removed);
-      throw error;
-    }
-  }
-
-  function findSupersededChanges(changes: Change[]): Queue {
+  function dropSupersededChanges(queue: Queue, laterChanges: Change[]): Queue {
     const fieldsByKey = new Map(
-      changes.map((change) => [resource.getKey(change), resource.listFields(change)]),
+      laterChanges.map((change) => [resource.getKey(change), resource.listFields(change)]),
     );
-    return getQueue().filter(({ change }) => {
+    return queue.filter(({ change }) => {
       const laterFields = fieldsByKey.get(resource.getKey(change));
       return (
-        laterFields && resource.listFields(change).every((field) => laterFields.includes(field))
+        !laterFields || resource.listFields(change).some((field) => !laterFields.includes(field))
       );
     });
   }
 
   async function syncBatch(api: Api, batch: Queue): Promise<void> {
-    const results = await uploadBatch(
-      api,
-      resource,
-      batch.map(({ change }) => change),
+    const changes = batch.map(({ change }) => change);
+    const results = await uploadBatch(api, resource, changes);
+    const resultsBySequence = new Map(
+      batch.map(({ sequence }, index) => [sequence, results[index]]),
     );
     // Pull before dequeuing: until then only the queue holds these values on the device.
     await replica.pullChanges(api);
-    const rejected = batch.flatMap((pending, index) => {
-      const rejection = results[index]?.code;
-      return rejection && getQueue().includes(pending) ? [{ ...pending, rejection }] : [];
-    });
-    await replaceChanges(batch, rejected);
+    await updateQueue((queue) =>
+      queue.flatMap((pending) => {
+        const result = resultsBySequence.get(pending.sequence);
+        if (!result) return [pending];
+        return result.code ? [{ ...pending, rejection: result.code }] : [];
+      }),
+    );
   }
 
   return {
     store,
-    enqueueChanges: (changes) =>
-      replaceChanges(
-        findSupersededChanges(changes),
-        changes.map((change) => ({ sequence: ++lastSequence, change })),
-      ),
+    async enqueueChanges(changes) {
+      const added = changes.map((change) => ({ sequence: ++lastSequence, change }));
+      changesBeingStored.add(added);
+      store.setState(buildState());
+      try {
+        await storedQueue.updateChanges((queue) => [
+          ...dropSupersededChanges(queue, changes),
+          ...added,
+        ]);
+      } finally {
+        changesBeingStored.delete(added);
+        store.setState(buildState());
+      }
+    },
     async syncChanges(api) {
-      const queue = getQueue();
+      const queue = storedQueue.getChanges();
       for (let index = 0; index < queue.length; index += UPLOAD_BATCH_SIZE) {
         await syncBatch(api, queue.slice(index, index + UPLOAD_BATCH_SIZE));
       }
-      if (queue.length === 0 && (await replica.pullChanges(api)))
-        store.setState(buildState(getQueue()));
+      if (queue.length === 0 && (await replica.pullChanges(api))) store.setState(buildState());
     },
-    countPendingItems: () => new Set(getQueue().map(({ change }) => resource.getKey(change))).size,
+    countPendingItems: () =>
+      new Set(store.getState().queue.map(({ change }) => resource.getKey(change))).size,
     discardRejectedChanges: () =>
-      replaceChanges(
-        getQueue().filter(({ rejection }) => rejection && rejection !== 'subscription_required'),
-        [],
+      updateQueue((queue) =>
+        queue.filter(({ rejection }) => !rejection || rejection === 'subscription_required'),
       ),
     async removeItem(key) {
       await replica.removeItem(key);
-      await replaceChanges(
-        getQueue().filter(({ change }) => resource.getKey(change) === key),
-        [],
-      );
+      await updateQueue((queue) => queue.filter(({ change }) => resource.getKey(change) !== key));
     },
   };
 }
