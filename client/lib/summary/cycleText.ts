@@ -1,4 +1,5 @@
 import type { CycleSummary } from '@/lib/cycle/summary';
+import { formatDate } from '@/lib/date/formatDate';
 import { formatCount } from '@/lib/text/formatCount';
 
 import { NO_VALUE, type Stat } from './figureText';
@@ -36,4 +37,10 @@ export function listCycleStats({ typical, recent, cycleCount }: CycleSummary): S
       caption: recent ? `Lately ${range} days` : 'None yet',
     },
   ];
+}
+
+export function describeLastPeriod({ lastPeriodStartDate }: CycleSummary): string {
+  return lastPeriodStartDate
+    ? `Last period started ${formatDate(lastPeriodStartDate, 'short')}`
+    : 'No periods logged';
 }

@@ -1,7 +1,7 @@
 import { formatDate } from '@/lib/date/formatDate';
 import { formatCount } from '@/lib/text/formatCount';
 import { type Figure, MAX_PAIN, MIN_SEVERE_PAIN } from '@/lib/trends/figures';
-import type { Trends } from '@/lib/trends/trends';
+import type { PainPoint, Trends } from '@/lib/trends/trends';
 
 /** Shown in place of a figure that the data does not support. */
 export const NO_VALUE = '–';
@@ -66,4 +66,11 @@ export function describePainSeries({ painSeries, severeDays }: Trends): string {
   return severeDays.value === 0
     ? peakText
     : `${peakText} It was ${MIN_SEVERE_PAIN} or more on ${formatCount(severeDays.value, 'day')}.`;
+}
+
+/** "Pain 7 · Period day", "No pain", "Not logged". */
+export function describePainPoint({ pain, isPeriod }: PainPoint): string {
+  const loggedText = pain === 0 ? 'No pain' : `Pain ${pain}`;
+  const painText = pain === null ? 'Not logged' : loggedText;
+  return isPeriod ? `${painText} · Period day` : painText;
 }

@@ -1,0 +1,70 @@
+import { EmptyChartCard } from '@/components/charts/EmptyChartCard';
+import { SectionTitle } from '@/components/Heading';
+import { Column } from '@/components/Layout';
+import { StatTiles } from '@/components/StatTiles';
+import { listTrendStats } from '@/lib/summary/figureText';
+import { buildDiarySummary, type Diary, type DiarySummary } from '@/lib/summary/healthSummary';
+import type { CalendarDate } from '@/services/api/generated';
+
+import { CycleHistoryCard } from './CycleHistoryCard';
+import { ExpandableList } from './ExpandableList';
+import { HeatMapCard } from './HeatMapCard';
+import { PainCard } from './PainCard';
+import { PainLocationCard } from './PainLocationCard';
+import { SymptomFrequencyCard } from './SymptomFrequencyCard';
+import { SymptomShareCard } from './SymptomShareCard';
+import { TreatmentInsightCard } from './TreatmentInsightCard';
+
+export function TrendsReport({
+  cycleDays,
+  treatments,
+  treatmentLogs,
+  today,
+}: Diary & { today: CalendarDate }) {
+  return (
+    <DiaryReport summary={buildDiarySummary({ cycleDays, treatments, treatmentLogs }, today)} />
+  );
+}
+
+/** Its wording addresses no one, because both the patient and her midwife read it. */
+export function DiaryReport({ summary }: { summary: DiarySummary }) {
+  const { trends, treatmentInsights } = summary;
+  return (
+    <Column gap="md">
+      <StatTiles stats={listTrendStats(trends)} />
+      <PainCard trends={trends} />
+      <SymptomFrequencyCard trends={trends} />
+      <PainLocationCard trends={trends} />
+      <SectionTitle title="Across cycles" />
+      <CycleInsights summary={summary} />
+      {treatmentInsights.length > 0 && <SectionTitle title="Around treatments" />}
+      <ExpandableList
+        name="Around treatments"
+        items={treatmentInsights}
+        initialCount={3}
+        renderItem={(insight) => (
+          <TreatmentInsightCard key={insight.treatment.id} insight={insight} />
+        )}
+      />
+    </Column>
+  );
+}
+
+function CycleInsights({ summary: { cycles, heatMap, trends } }: { summary: DiarySummary }) {
+  if (!cycles.lastPeriodStartDate) {
+    return (
+      <EmptyChartCard
+        title="No periods logged"
+        icon="refresh-cw"
+        message="Pain, symptoms and treatments are followed without them. If a period is logged, patterns by cycle day appear here."
+      />
+    );
+  }
+  return (
+    <>
+      <HeatMapCard heatMap={heatMap} />
+      {trends.periodDayCount > 0 && <SymptomShareCard trends={trends} />}
+      <CycleHistoryCard cycles={cycles} />
+    </>
+  );
+}
