@@ -23,8 +23,8 @@ export interface SessionManager {
   startSession(session: Session): Promise<void>;
   /** Stops background work without signing out. */
   closeAccount(): Promise<void>;
-  /** Signs out on this device and erases everything stored for the user. */
-  eraseSession(): Promise<void>;
+  /** Signs out and erases everything stored for `userId`, by default the current user. */
+  eraseSession(userId?: string): Promise<void>;
 }
 
 export function createSessionManager(services: Services): SessionManager {
@@ -70,11 +70,11 @@ export function createSessionManager(services: Services): SessionManager {
       await saveCredentials(services, { token, userId: user.id });
       await openSession(user);
     },
-    async eraseSession() {
+    async eraseSession(userId) {
       await closeAccount();
       try {
-        const credentials = await loadCredentials(services);
-        if (credentials) await eraseEncryptedStorage(services, credentials.userId);
+        const erasedUserId = userId ?? (await loadCredentials(services))?.userId;
+        if (erasedUserId) await eraseEncryptedStorage(services, erasedUserId);
         await removeRemindersAndFiles();
       } finally {
         await removeCredentials(services);
