@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import type { Timestamp } from '@/services/api/generated';
+import { createSerialExecutor } from '@/services/storage/serialExecutor';
 
 export type ReminderGroup = 'treatment' | 'appointment';
 
@@ -132,13 +133,7 @@ export function createReminderService(): ReminderService {
     }),
   });
 
-  let lastOperation = Promise.resolve();
-
-  /** Runs `operation` after the previous one settles. A rejection reaches only its own caller. */
-  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  const runSerially = createSerialExecutor();
 
   return {
     async getPermission() {
@@ -156,8 +151,8 @@ export function createReminderService(): ReminderService {
       return granted ? 'granted' : 'denied';
     },
     openSettings: () => Linking.openSettings(),
-    reconcileGroup: (group, reminders) => enqueueOperation(() => replaceGroup(group, reminders)),
-    cancelAll: () => enqueueOperation(removeAllNotifications),
+    reconcileGroup: (group, reminders) => runSerially(() => replaceGroup(group, reminders)),
+    cancelAll: () => runSerially(removeAllNotifications),
     subscribeToTaps,
   };
 }
