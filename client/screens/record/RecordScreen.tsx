@@ -2,14 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ScreenTitle } from '@/components/Heading';
 import { IconButton } from '@/components/IconButton';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
+import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
+import { SyncBanner } from '@/components/SyncBanner';
+import { useHealthRecordQuery } from '@/hooks/useHealthRecord';
+import { useRefreshAll, useSyncBannerProps } from '@/hooks/useSync';
+
+import { ProfileCard } from './ProfileCard';
+import { RecordSections } from './RecordSections';
 
 export function RecordScreen() {
   const navigation = useNavigation();
+  const recordQuery = useHealthRecordQuery();
+  const syncBannerProps = useSyncBannerProps();
+  const refreshAll = useRefreshAll();
   return (
-    <Screen chrome="tabBar">
+    <Screen chrome="tabBar" onRefresh={refreshAll}>
       <ScreenTitle
         title="Medical record"
         action={
@@ -21,13 +29,11 @@ export function RecordScreen() {
           />
         }
       />
-      <ListCard>
-        <ListRow
-          icon="activity"
-          title="Scores"
-          onPress={() => navigation.navigate('ResultHistory')}
-        />
-      </ListCard>
+      <SyncBanner {...syncBannerProps} />
+      <ProfileCard />
+      <QueryBoundary query={recordQuery} skeleton={[84, 112, 282]}>
+        {(record) => <RecordSections record={record} />}
+      </QueryBoundary>
     </Screen>
   );
 }
