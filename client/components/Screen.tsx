@@ -12,7 +12,7 @@ import {
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_PADDING, SPACING } from '@/constants/theme';
+import { RADII, SCREEN_PADDING, SPACING } from '@/constants/theme';
 
 import { useColors } from './useColors';
 
@@ -34,6 +34,8 @@ interface ScrollScreenProps extends ScreenProps {
   children: ReactNode;
   /** A new value remounts the content, scrolled to the top. */
   contentKey?: string;
+  /** Draws the footer as a sheet that reaches the bottom edge. */
+  hasFooterSheet?: boolean;
 }
 
 /** A scrolling screen that keeps the focused field above the keyboard. */
@@ -83,15 +85,28 @@ function Frame({
   background = 'background',
   header,
   footer,
+  hasFooterSheet,
   onFooterResize,
   children,
-}: FrameProps & { children: ReactNode; onFooterResize?: (height: number) => void }) {
-  const backgroundColor = useColors()[background];
+}: FrameProps & {
+  children: ReactNode;
+  hasFooterSheet?: boolean;
+  onFooterResize?: (height: number) => void;
+}) {
+  const colors = useColors();
+  const backgroundColor = colors[background];
   const insets = useSafeAreaInsets();
   const paddingTop = chrome === 'header' ? 0 : insets.top;
   const paddingBottom = chrome === 'tabBar' ? 0 : insets.bottom;
   return (
-    <View style={{ flex: 1, backgroundColor, paddingTop, paddingBottom }}>
+    <View
+      style={{
+        flex: 1,
+        backgroundColor,
+        paddingTop,
+        paddingBottom: hasFooterSheet ? 0 : paddingBottom,
+      }}
+    >
       {background === 'heroBackground' && <HeroStatusBar />}
       {header ? <View style={styles.header}>{header}</View> : null}
       {children}
@@ -99,7 +114,15 @@ function Frame({
         <KeyboardStickyView
           offset={{ opened: paddingBottom }}
           onLayout={({ nativeEvent }) => onFooterResize?.(nativeEvent.layout.height)}
-          style={[styles.footer, { backgroundColor }]}
+          style={[
+            styles.footer,
+            hasFooterSheet
+              ? [
+                  styles.footerSheet,
+                  { backgroundColor: colors.surface, paddingBottom: paddingBottom + SPACING.md },
+                ]
+              : { backgroundColor },
+          ]}
         >
           {footer}
         </KeyboardStickyView>
@@ -139,4 +162,9 @@ const styles = StyleSheet.create({
   },
   content: { flexGrow: 1, gap: SPACING.md, padding: SCREEN_PADDING, paddingTop: SPACING.md },
   footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.md },
+  footerSheet: {
+    paddingTop: SPACING.lg,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
 });

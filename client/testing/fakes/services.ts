@@ -30,6 +30,7 @@ export function createFakeServices(httpAdapter: AxiosAdapter) {
     links: {
       openPage: jest.fn().mockResolvedValue(undefined),
       dialNumber: jest.fn().mockResolvedValue(undefined),
+      openSettings: jest.fn().mockResolvedValue(undefined),
     },
     location: createFakeLocationService(),
     maps: createFakeMapService(),
