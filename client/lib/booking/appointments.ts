@@ -1,5 +1,8 @@
 import type { Appointment } from '@/services/api/generated';
 
+/** The server enforces this limit. The app only explains it before she fills in the form. */
+const MAX_FUTURE_APPOINTMENTS = 2;
+
 /** A booked appointment stays upcoming until its join window closes. */
 export function isUpcoming({ status, joinClosesAt }: Appointment, now: number): boolean {
   return status === 'booked' && now <= Date.parse(joinClosesAt);
@@ -14,4 +17,27 @@ export function splitAppointments(
     upcoming: appointments.filter((appointment) => isUpcoming(appointment, now)),
     past: appointments.filter((appointment) => !isUpcoming(appointment, now)).reverse(),
   };
+}
+
+export function hasReachedBookingLimit(appointments: Appointment[], now: number): boolean {
+  const futureAppointments = appointments.filter(
+    ({ status, startsAt }) => status === 'booked' && Date.parse(startsAt) > now,
+  );
+  return futureAppointments.length >= MAX_FUTURE_APPOINTMENTS;
+}
+
+/** A future appointment that its midwife cancelled, unless the patient has made a later booking. */
+export function findAppointmentToRebook(
+  appointments: Appointment[],
+  now: number,
+): Appointment | undefined {
+  return appointments.find(
+    ({ cancelledBy, joinClosesAt, createdAt }) =>
+      cancelledBy === 'midwife' &&
+      now <= Date.parse(joinClosesAt) &&
+      !appointments.some(
+        (other) =>
+          other.status !== 'cancelled' && Date.parse(other.createdAt) > Date.parse(createdAt),
+      ),
+  );
 }

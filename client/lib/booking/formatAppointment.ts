@@ -1,6 +1,7 @@
 import { MODE_LABELS } from '@/constants/care';
 import { countDaysBetween } from '@/lib/date/calendarDate';
 import { formatDate } from '@/lib/date/formatDate';
+import { formatCount } from '@/lib/text/formatCount';
 import type { Appointment, CalendarDate, Timestamp } from '@/services/api/generated';
 
 import { getTimeZoneLabel, getZonedTime } from './timeZones';
@@ -42,6 +43,21 @@ export function formatStartDay({ startsAt, centre }: Schedule, now: number): str
 /** "Today, 10:30". `now` is in epoch milliseconds. */
 export function formatStart(schedule: Schedule, now: number): string {
   return `${formatStartDay(schedule, now)}, ${formatStartTime(schedule)}`;
+}
+
+/** "Starts in 5 min", "Starts in 3 hours" or "In 2 days". `now` is in epoch milliseconds. */
+export function formatCountdown({ startsAt, centre }: Schedule, now: number): string {
+  const minuteCount = Math.ceil((Date.parse(startsAt) - now) / MINUTE_MS);
+  if (minuteCount < 0) return `Started ${-minuteCount} min ago`;
+  if (minuteCount === 0) return 'Starting now';
+  if (minuteCount < 60) return `Starts in ${minuteCount} min`;
+  const hourCount = Math.floor(minuteCount / 60);
+  if (hourCount <= 24) return `Starts in ${formatCount(hourCount, 'hour')}`;
+  const dayCount = countDaysBetween(
+    getZonedTime(now, centre?.timeZone).date,
+    getZonedTime(startsAt, centre?.timeZone).date,
+  );
+  return `In ${formatCount(dayCount, 'day')}`;
 }
 
 /** "Video with Claire Martin" or "Avens Lyon with Claire Martin". */

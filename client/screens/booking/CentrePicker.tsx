@@ -1,0 +1,80 @@
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Column } from '@/components/Layout';
+import { ListRow } from '@/components/ListRow';
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { TextLink } from '@/components/TextLink';
+import { useIsCompact } from '@/components/useIsCompact';
+import { RADII } from '@/constants/theme';
+import { useCentresQuery } from '@/hooks/useCentres';
+import { useServices } from '@/hooks/useServices';
+import { formatAddress } from '@/lib/booking/centres';
+import type { Centre } from '@/services/api/generated';
+
+import { CentreList } from './CentreList';
+
+const MAP_HEIGHTS = { allCentres: 200, selectedCentre: 120 };
+
+interface CentrePickerProps {
+  selectedCentre: Centre | undefined;
+  onChange: (centre: Centre | undefined) => void;
+}
+
+/** The list collapses to the selected centre, so that its slots are in view. */
+export function CentrePicker({ selectedCentre, onChange }: CentrePickerProps) {
+  const { maps } = useServices();
+  const isCompact = useIsCompact();
+  const centresQuery = useCentresQuery();
+  if (centresQuery.data?.length === 0) {
+    return (
+      <EmptyState
+        illustration="search"
+        title="No centres yet"
+        message="You can still see a midwife by video."
+      />
+    );
+  }
+  return (
+    <QueryBoundary query={centresQuery} skeleton={[MAP_HEIGHTS.allCentres, 44, 214]}>
+      {(centres) => (
+        <Column gap="md">
+          {maps.isAvailable && (
+            <View
+              style={{
+                height: selectedCentre ? MAP_HEIGHTS.selectedCentre : MAP_HEIGHTS.allCentres,
+                borderRadius: RADII.card,
+                overflow: 'hidden',
+              }}
+            >
+              <maps.CentreMap
+                centres={selectedCentre ? [selectedCentre] : centres}
+                selectedCentreId={selectedCentre?.id}
+              />
+            </View>
+          )}
+          {selectedCentre ? (
+            <Card>
+              <ListRow
+                isDense
+                icon={isCompact ? undefined : 'map-pin'}
+                title={selectedCentre.name}
+                subtitle={formatAddress(selectedCentre)}
+                trailing={
+                  <TextLink
+                    label="Change"
+                    accessibilityLabel="Change centre"
+                    onPress={() => onChange(undefined)}
+                  />
+                }
+              />
+            </Card>
+          ) : (
+            <CentreList centres={centres} onSelect={onChange} />
+          )}
+        </Column>
+      )}
+    </QueryBoundary>
+  );
+}

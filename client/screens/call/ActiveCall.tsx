@@ -1,0 +1,139 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/Layout';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
+import { useColors } from '@/components/useColors';
+import { useIsCompact } from '@/components/useIsCompact';
+import { RADII, SCREEN_PADDING, SPACING } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
+import type { CallState } from '@/services/call/types';
+
+import { CallControls } from './CallControls';
+
+interface ActiveCallProps {
+  /** Undefined until the server grants access. */
+  state: CallState | undefined;
+  remoteName: string;
+}
+
+export function ActiveCall({ state, remoteName }: ActiveCallProps) {
+  const { VideoView } = useServices().call;
+  const colors = useColors();
+  const isCompact = useIsCompact();
+  const { title, message } = describeStatus(state?.status, remoteName);
+  useAnnouncement(title);
+  useLeavePrompt(state?.status === 'connected' || state?.status === 'reconnecting');
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.heroBackground }]}>
+      <StatusBar style="light" />
+      {state?.remoteStream && (
+        <VideoView stream={state.remoteStream} style={StyleSheet.absoluteFill} />
+      )}
+      <SafeAreaView style={styles.overlay}>
+        <Row align="flex-start" gap="md">
+          <Column grow gap="sm" align="flex-start">
+            <Card background="heroMuted" style={styles.nameCard}>
+              <Text role="heading" weight="semibold" color="onHero" numberOfLines={1}>
+                {remoteName}
+              </Text>
+              <Text variant="caption" color="onHeroSecondary" numberOfLines={1}>
+                {state?.remoteStream ? title : 'Video call'}
+              </Text>
+            </Card>
+            {state?.isMuted && <Tag tone="accent" icon="mic-off" label="You are muted" />}
+          </Column>
+          <View
+            style={[
+              styles.preview,
+              { width: isCompact ? 80 : 108, backgroundColor: colors.heroMuted },
+            ]}
+          >
+            {state?.localStream && (
+              <VideoView
+                isOverlay
+                stream={state.localStream}
+                isMirrored={state.isFrontCamera}
+                style={styles.fill}
+              />
+            )}
+          </View>
+        </Row>
+        <Column grow align="center" justify="center" gap="lg">
+          {!state?.remoteStream && (
+            <>
+              {!isCompact && (
+                <Card background="heroMuted" style={styles.avatarRing}>
+                  <Avatar name={remoteName} tone="success" size={104} />
+                </Card>
+              )}
+              <Column gap="sm">
+                <Text variant="heading" color="onHero" align="center" numberOfLines={3}>
+                  {title}
+                </Text>
+                <Text color="onHeroSecondary" align="center" maxFontSizeMultiplier={1.4}>
+                  {message}
+                </Text>
+              </Column>
+            </>
+          )}
+        </Column>
+        <CallControls state={state} />
+      </SafeAreaView>
+    </View>
+  );
+}
+
+function describeStatus(
+  status: CallState['status'] | undefined,
+  remoteName: string,
+): { title: string; message?: string } {
+  switch (status) {
+    case 'waiting':
+      return {
+        title: `Waiting for ${remoteName}`,
+        message: 'The call starts as soon as you are both here.',
+      };
+    case 'connecting':
+      return { title: 'Connecting', message: `${remoteName} has joined.` };
+    case 'connected':
+      return { title: 'Connected' };
+    case 'reconnecting':
+      return {
+        title: 'Reconnecting',
+        message: 'The connection dropped. Stay here and the call will carry on.',
+      };
+    default:
+      return { title: 'Getting ready', message: 'Starting your camera and microphone.' };
+  }
+}
+
+/** Asks before Android's back action ends a call in progress. */
+function useLeavePrompt(isInProgress: boolean): void {
+  const navigation = useNavigation();
+  const { dialogs } = useServices();
+  usePreventRemove(isInProgress, async ({ data }) => {
+    const isConfirmed = await dialogs.confirmAction({
+      title: 'Leave the call?',
+      message: 'This ends the call for both of you.',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  overlay: { flex: 1, gap: SPACING.md, padding: SCREEN_PADDING },
+  nameCard: { gap: 0, maxWidth: '100%', paddingVertical: SPACING.sm, borderRadius: RADII.option },
+  preview: { aspectRatio: 3 / 4, borderRadius: RADII.option, overflow: 'hidden' },
+  avatarRing: { borderRadius: RADII.pill },
+});
