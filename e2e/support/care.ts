@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Browser, Page } from '@playwright/test';
+
 import type { Appointment, Slot, SlotInput } from '@/services/api/generated';
 
+import { getButton, openTab, signIn } from './app';
 import { executeSql } from './database';
 import { createPatient, submitQuestionnaire, type TestUser } from './users';
 
@@ -57,4 +60,32 @@ export async function createAppointment(
   const appointment = await bookSlot(patient, await createSlot(midwife, slotInput));
   moveAppointment(appointment, minutesFromNow);
   return (await patient.api.getAppointment({ path: { id: appointment.id } })).data;
+}
+
+/** Inserts a centre with a unique name, so that its slots are those of one test only. */
+export function createCentre(): { id: string; name: string } {
+  const id = randomUUID();
+  const name = `Avens Nantes ${id.slice(0, 4)}`;
+  executeSql(
+    `INSERT INTO centres (id, name, address, city, time_zone, lat, lng)
+     VALUES ('${id}', '${name}', '8 quai de Versailles', 'Nantes', 'Europe/Paris', 47.22, -1.55)`,
+  );
+  return { id, name };
+}
+
+/** Goes from the tabs to the slots of one centre. */
+export async function openCentreSlots(page: Page, centreName: string) {
+  await openTab(page, 'Care');
+  await getButton(page, 'Book a consultation').click();
+  await openTab(page, 'In-centre');
+  await getButton(page, new RegExp(centreName)).click();
+}
+
+export const getSlotTimes = (page: Page) => page.getByRole('radio', { name: /^\d\d:\d\d$/ });
+
+/** Signs `user` in in a separate browser context, which closes with the page. */
+export async function signInOnNewPage(browser: Browser, user: TestUser): Promise<Page> {
+  const page = await browser.newPage();
+  await signIn(page, user);
+  return page;
 }
