@@ -1,0 +1,32 @@
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/Layout';
+import { Text } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
+import { formatCount } from '@/lib/text/formatCount';
+import type { Badge } from '@/services/api/generated';
+
+import { BadgeArtwork } from './BadgeArtwork';
+
+export function PointsCard({ points, badges }: { points: number; badges: Badge[] }) {
+  const earnedCount = badges.filter(({ earnedAt }) => earnedAt).length;
+  return (
+    <Card accessible background="heroCard" style={{ paddingHorizontal: SPACING.xl }}>
+      <Row wrap gap="sm">
+        <Column style={{ flexGrow: 1, flexBasis: 90 }}>
+          <Text variant="display" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
+            {points}
+          </Text>
+          <Text variant="caption" color="onHeroSecondary">
+            {points === 1 ? 'point' : 'points'} · {earnedCount} of{' '}
+            {formatCount(badges.length, 'badge')}
+          </Text>
+        </Column>
+        <Row wrap gap="xs" style={{ flexShrink: 1 }}>
+          {badges.map((badge) => (
+            <BadgeArtwork key={badge.id} badge={badge} size={44} isOnHero />
+          ))}
+        </Row>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ProgressFlower } from '@/components/artwork/Flower';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/Layout';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
+import { SPACING } from '@/constants/theme';
+import { formatCount } from '@/lib/text/formatCount';
+import type { QuizAttempt } from '@/services/api/generated';
+
+import { BadgeList } from './BadgeList';
+
+const PETAL_COUNT = 5;
+
+interface QuizResultPageProps {
+  attempt: QuizAttempt;
+  onRestart: () => void;
+}
+
+export function QuizResultPage({
+  attempt: { correct, total, pointsEarned, newBadges },
+  onRestart,
+}: QuizResultPageProps) {
+  const navigation = useNavigation();
+  const pointsText =
+    pointsEarned > 0 ? `${formatCount(pointsEarned, 'point')} added` : 'No new points';
+  useAnnouncement(`${correct} of ${total} correct. ${pointsText}.`);
+  return (
+    <Screen
+      footer={
+        <Row wrap gap="sm">
+          <Button
+            variant="secondary"
+            label="Play again"
+            onPress={onRestart}
+            style={{ flexGrow: 1 }}
+          />
+          <Button label="Done" onPress={navigation.goBack} style={{ flexGrow: 2 }} />
+        </Row>
+      }
+    >
+      <Card background="heroCard" align="center" style={{ paddingVertical: SPACING.xxl }}>
+        <ProgressFlower size={112} filledPetalCount={Math.floor((PETAL_COUNT * correct) / total)} />
+        <Column accessible align="center">
+          <Text variant="display" color="onHero">
+            {correct} of {total}
+          </Text>
+          <Text color="onHeroSecondary" align="center">
+            answered correctly
+          </Text>
+        </Column>
+      </Card>
+      <ListCard>
+        <ListRow
+          icon="award"
+          tone="warning"
+          title={pointsText}
+          subtitle="Only your best attempt counts"
+        />
+      </ListCard>
+      <BadgeList title={newBadges.length === 1 ? 'New badge' : 'New badges'} badges={newBadges} />
+    </Screen>
+  );
+}
