@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { AccountContext, useSessionState } from '@/hooks/useSession';
 import { useUserQuery } from '@/hooks/useUser';
 import { StorageErrorScreen } from '@/screens/auth/StorageErrorScreen';
+import { AppLockBoundary } from '@/screens/settings/AppLockBoundary';
 
 import { type NavigationProps, RootStackNavigator } from './RootStackNavigator';
 
@@ -25,7 +26,9 @@ export function SessionNavigator(props: NavigationProps) {
       {session.status === 'signedIn' && (
         <AccountContext value={session.account}>
           <QueryClientProvider client={session.account.queryClient}>
-            <SignedInNavigator {...props} />
+            <AppLockBoundary>
+              <SignedInNavigator {...props} />
+            </AppLockBoundary>
           </QueryClientProvider>
         </AccountContext>
       )}

@@ -1,34 +1,53 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '@/components/Button';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
-import { useSignOutMutation } from '@/hooks/useSignOut';
+import { useIsEntitled, useSubscriptionQuery } from '@/hooks/useSubscription';
 
+import { AccountActions } from './AccountActions';
+import { describeSubscription } from './describeSubscription';
+import { DownloadDataRow, ExportDiaryRow } from './ExportRows';
+import { PrivacyGroup } from './PrivacyGroup';
+import { ProfileRow } from './ProfileRow';
+import { SettingsGroup } from './SettingsGroup';
+
+/** The patient's settings. */
 export function SettingsScreen() {
   const navigation = useNavigation();
-  const signOut = useSignOutMutation();
+  const { data: subscription } = useSubscriptionQuery();
+  const isEntitled = useIsEntitled();
   return (
     <Screen>
       <ListCard>
+        <ProfileRow />
         <ListRow
-          icon="user"
-          title="Personal details"
-          onPress={() => navigation.navigate('EditProfile')}
-        />
-        <ListRow
-          icon="shield"
-          title="Privacy notice"
-          onPress={() => navigation.navigate('PrivacyNotice')}
+          icon="star"
+          tone="warning"
+          title="Subscription"
+          subtitle={subscription && describeSubscription(subscription, isEntitled).title}
+          onPress={() => navigation.navigate('SubscriptionStatus')}
         />
       </ListCard>
-      <Button
-        variant="secondary"
-        label="Sign out"
-        isBusy={signOut.isPending}
-        onPress={signOut.mutate}
-      />
+      <PrivacyGroup>
+        <ListRow
+          icon="eye"
+          tone="success"
+          title="Who has read my record"
+          onPress={() => navigation.navigate('RecordAccesses')}
+        />
+      </PrivacyGroup>
+      <SettingsGroup title="Your data">
+        <ListRow
+          icon="download"
+          title="Import history"
+          subtitle="Clue, Flo, drip or a spreadsheet"
+          onPress={() => navigation.navigate('ImportHistory')}
+        />
+        <ExportDiaryRow />
+        <DownloadDataRow />
+      </SettingsGroup>
+      <AccountActions />
     </Screen>
   );
 }

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/ListRow';
+
+import { AppLockRow } from './AppLockRow';
+import { SettingsGroup } from './SettingsGroup';
+
+/** The privacy rows of every role, around the role's own `children`. */
+export function PrivacyGroup({ children }: { children?: ReactNode }) {
+  const navigation = useNavigation();
+  return (
+    <SettingsGroup title="Privacy">
+      <AppLockRow />
+      {children}
+      <ListRow
+        icon="shield"
+        tone="success"
+        title="Privacy notice"
+        onPress={() => navigation.navigate('PrivacyNotice')}
+      />
+    </SettingsGroup>
+  );
+}
