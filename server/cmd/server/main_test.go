@@ -3,6 +3,7 @@ package main_test
 import (
 	"os"
 	"path/filepath"
+	"regexp"
 	"syscall"
 	"testing"
 
@@ -13,6 +14,23 @@ import (
 	"avens/server/internal/openapi"
 )
 
+var codePattern = regexp.MustCompile(`code is (\d{6})`)
+
+func TestMain(m *testing.M) {
+	apitest.RunWithBinary(m)
+}
+
+func signIn(t *testing.T, process *apitest.Process, email string) *apitest.Client {
+	t.Helper()
+	client := process.Server.NewAnonymousClient()
+	require.Empty(t, client.Post(t, "/auth/code", openapi.SignInCodeInput{Email: email}).ErrorCode)
+	match := codePattern.FindStringSubmatch(<-process.Messages)
+	require.NotNil(t, match)
+	response := client.Post(t, "/auth/verify", openapi.CodeVerificationInput{Email: email, Code: match[1]})
+	client.Token = apitest.DecodeBody[openapi.Session](t, response).Token
+	return client
+}
+
 func writeKeyFile(t *testing.T, content string) string {
 	t.Helper()
 	keyPath := filepath.Join(t.TempDir(), "key.pem")
@@ -22,21 +40,21 @@ func writeKeyFile(t *testing.T, content string) string {
 
 func TestBinaryCompletesSignInThroughSMTP(t *testing.T) {
 	t.Parallel()
-	server := startServer(t)
+	process := apitest.StartProcess(t, apitest.CreateEmptyDatabase(t))
 
-	server.signIn(t, "maya@example.com")
+	client := signIn(t, process, "maya@example.com")
 
-	assert.Equal(t, new("maya@example.com"), apitest.DecodeBody[openapi.User](t, server.client.Get(t, "/me")).Email)
+	assert.Equal(t, new("maya@example.com"), apitest.DecodeBody[openapi.User](t, client.Get(t, "/me")).Email)
 }
 
 func TestBinaryRejectsDevelopmentReceipt(t *testing.T) {
 	t.Parallel()
-	server := startServer(t)
-	server.signIn(t, "maya@example.com")
-	require.Empty(t, server.client.Put(t, "/me", openapi.ProfileInput{BirthYear: 1997, HasConsented: true}).ErrorCode)
+	process := apitest.StartProcess(t, apitest.CreateEmptyDatabase(t))
+	client := signIn(t, process, "maya@example.com")
+	require.Empty(t, client.Put(t, "/me", openapi.ProfileInput{BirthYear: 1997, HasConsented: true}).ErrorCode)
 
 	for _, platform := range []openapi.StorePlatform{"ios", "android"} {
-		response := server.client.Post(t, "/subscription/verify", openapi.ReceiptInput{Platform: platform, Receipt: "dev:active"})
+		response := client.Post(t, "/subscription/verify", openapi.ReceiptInput{Platform: platform, Receipt: "dev:active"})
 
 		assert.Equal(t, "invalid_receipt", response.ErrorCode, platform)
 	}
@@ -44,18 +62,18 @@ func TestBinaryRejectsDevelopmentReceipt(t *testing.T) {
 
 func TestBinaryExitsWithStatusZeroOnSIGTERM(t *testing.T) {
 	t.Parallel()
-	server := startServer(t)
-	require.Empty(t, server.client.Get(t, "/readyz").ErrorCode)
+	process := apitest.StartProcess(t, apitest.CreateEmptyDatabase(t))
+	require.Empty(t, process.Server.NewAnonymousClient().Get(t, "/readyz").ErrorCode)
 
-	require.NoError(t, server.command.Process.Signal(syscall.SIGTERM))
+	require.NoError(t, process.Command.Process.Signal(syscall.SIGTERM))
 
-	assert.NoError(t, server.command.Wait())
+	assert.NoError(t, process.Command.Wait())
 }
 
 func TestBinaryRefusesToStartWithoutRequiredVariables(t *testing.T) {
 	t.Parallel()
 
-	output, err := createCommand(t).CombinedOutput()
+	output, err := apitest.CreateCommand(t).CombinedOutput()
 
 	require.EqualError(t, err, "exit status 1")
 	for _, name := range []string{"DATABASE_URL", "SESSION_SECRET", "SMTP_HOST", "SMTP_FROM"} {
@@ -80,7 +98,7 @@ func TestBinaryRefusesToStartWithMalformedKey(t *testing.T) {
 			"APPLE_SIGN_IN_PRIVATE_KEY_FILE=" + validKeyPath, "APPLE_SIGN_IN_ENCRYPTION_KEY=abcd",
 		},
 	} {
-		command, _ := createConfiguredCommand(t, variables...)
+		command, _ := apitest.CreateConfiguredCommand(t, apitest.CreateEmptyDatabase(t), variables...)
 
 		output, err := command.CombinedOutput()
 

@@ -23,6 +23,9 @@ import (
 	"avens/server/internal/subscription"
 )
 
+// SessionSecret signs the tokens of every test server, in or out of process.
+const SessionSecret = "test-session-secret-of-32-bytes-"
+
 // StartTime is where every server's clock starts.
 var StartTime = time.Date(2027, time.January, 9, 12, 0, 0, 0, time.UTC)
 
@@ -71,7 +74,7 @@ func (s *Server) StartReplica(t testing.TB, options ...Option) *Server {
 		GenerateCode:        auth.GenerateRandomCode,
 		BcryptCost:          bcrypt.MinCost,
 		RateLimitMultiplier: 1000,
-		SessionSecret:       []byte("test-session-secret"),
+		SessionSecret:       []byte(SessionSecret),
 	}
 	for _, applyOption := range options {
 		applyOption(&dependencies)
@@ -83,7 +86,7 @@ func (s *Server) StartReplica(t testing.TB, options ...Option) *Server {
 
 	replica := *s
 	replica.App, replica.Pool, replica.URL = application, pool, "http://"+listener.Addr().String()
-	replica.httpClient = &http.Client{Transport: &http.Transport{}}
+	replica.httpClient = &http.Client{Transport: &http.Transport{ExpectContinueTimeout: time.Minute}}
 	serveErrors := make(chan error)
 	go func() { serveErrors <- application.Serve(t.Context(), listener) }()
 	t.Cleanup(func() {
@@ -106,6 +109,14 @@ func (s *Server) RunJob(t testing.TB, name string) {
 	require.NoError(t, jobs.RunExclusively(t.Context(), s.Pool, s.App.Jobs[index]))
 }
 
+// RunAllJobs runs every periodic job once.
+func (s *Server) RunAllJobs(t testing.TB) {
+	t.Helper()
+	for _, job := range s.App.Jobs {
+		s.RunJob(t, job.Name)
+	}
+}
+
 // ExecuteSQL runs a statement as an operator would in the console.
 func (s *Server) ExecuteSQL(t testing.TB, sql string, arguments ...any) {
 	t.Helper()
@@ -119,4 +130,18 @@ func (s *Server) CountRows(t testing.TB, source string, arguments ...any) int {
 	var rowCount int
 	require.NoError(t, s.Pool.QueryRow(t.Context(), "SELECT count(*) FROM "+source, arguments...).Scan(&rowCount))
 	return rowCount
+}
+
+// DumpTables returns every row as text, by table name.
+func (s *Server) DumpTables(t testing.TB) map[string][]string {
+	t.Helper()
+	var tableNames []string
+	require.NoError(t, s.Pool.QueryRow(t.Context(), `SELECT array_agg(tablename::text) FROM pg_tables WHERE schemaname = 'public'`).Scan(&tableNames))
+	rowsByTable := map[string][]string{}
+	for _, tableName := range tableNames {
+		var rows []string
+		require.NoError(t, s.Pool.QueryRow(t.Context(), `SELECT array_agg(r::text ORDER BY r::text) FROM `+tableName+` r`).Scan(&rows))
+		rowsByTable[tableName] = rows
+	}
+	return rowsByTable
 }
