@@ -63,9 +63,24 @@ func (m *SMTPMailer) SendMessage(ctx context.Context, message Message) error {
 	envelope.Subject(message.Subject)
 	envelope.SetBodyString(gomail.TypeTextPlain, message.Body)
 
-	err := m.client.DialAndSendWithContext(ctx, envelope)
+	err := m.sendWithTimeout(ctx, envelope)
 	if sendError, ok := errors.AsType[*gomail.SendError](err); ok {
 		return fmt.Errorf("SMTP server refused the message: %s (code %d)", sendError.Reason, sendError.ErrorCode())
 	}
 	return err
+}
+
+// sendWithTimeout bounds the whole exchange. After dialling, go-mail ignores ctx and restarts its
+// own timeout at each stage; that timeout ends the goroutine.
+func (m *SMTPMailer) sendWithTimeout(ctx context.Context, envelope *gomail.Msg) error {
+	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
+	defer cancel()
+	sendErrors := make(chan error, 1)
+	go func() { sendErrors <- m.client.DialAndSendWithContext(ctx, envelope) }()
+	select {
+	case err := <-sendErrors:
+		return err
+	case <-ctx.Done():
+		return fmt.Errorf("wait for SMTP server: %w", ctx.Err())
+	}
 }
