@@ -11,6 +11,7 @@ import (
 
 	"avens/server/internal/openapi"
 	"avens/server/internal/postgres"
+	"avens/server/internal/tracking"
 )
 
 type draft struct {
@@ -23,9 +24,7 @@ type draft struct {
 // SaveDraft merges answers into the user's one draft of their kind, whose id may differ from
 // submissionID when another device started it. The last write wins per question.
 func (s *Service) SaveDraft(ctx context.Context, userID, submissionID uuid.UUID, input openapi.DraftInput) (openapi.Submission, error) {
-	if now := s.Clock.Now(); input.UpdatedAt.After(now) {
-		input.UpdatedAt = now
-	}
+	input.UpdatedAt = tracking.ClampTimestamp(input.UpdatedAt, s.Clock.Now())
 	return s.writeSubmission(ctx, userID, submissionID, input, func(tx pgx.Tx, version questionnaire) (uuid.UUID, error) {
 		current, err := postgres.QueryOne[draft](ctx, tx, `
 			SELECT id, version_id, answers, answer_updated_at FROM submissions

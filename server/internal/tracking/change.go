@@ -32,7 +32,7 @@ func (c change) findRejectionCode(current openapi.Subscription, now time.Time) *
 	if slices.ContainsFunc(c.texts, containsNUL) {
 		return new(openapi.ErrorCodeInvalidValue)
 	}
-	isEntitled := subscription.IsEntitledAt(current, clampTimestamp(c.updatedAt, now))
+	isEntitled := subscription.IsEntitledAt(current, ClampTimestamp(c.updatedAt, now))
 	if c.date != nil {
 		dateStartsAt := c.date.Time.Add(-maxUTCOffset)
 		if dateStartsAt.After(now) {
@@ -50,8 +50,8 @@ func containsNUL(text *string) bool {
 	return text != nil && strings.ContainsRune(*text, 0)
 }
 
-// clampTimestamp limits updatedAt to the range from the Unix epoch to now, so that a fast device
+// ClampTimestamp limits updatedAt to the range from the Unix epoch to now, so that a fast device
 // clock cannot block later edits and every stored timestamp can be encoded as RFC 3339.
-func clampTimestamp(updatedAt, now time.Time) time.Time {
-	return time.UnixMicro(min(max(updatedAt.UnixMicro(), 0), now.UnixMicro()))
+func ClampTimestamp(updatedAt, now time.Time) time.Time {
+	return time.UnixMicro(min(max(updatedAt.UnixMicro(), 0), now.UnixMicro())).UTC()
 }

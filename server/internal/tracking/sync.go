@@ -25,7 +25,8 @@ func (s *Service) saveChanges(ctx context.Context, userID uuid.UUID, changes []c
 
 	batch := &pgx.Batch{}
 	// The row lock lasts until commit, so a user's versions become visible in ascending order.
-	batch.Queue(`UPDATE users SET sync_version = sync_version + 1 WHERE id = $1`, userID)
+	// The time is a lower bound: after a restore, new versions must exceed the cursors on devices.
+	batch.Queue(`UPDATE users SET sync_version = greatest(sync_version + 1, $2) WHERE id = $1`, userID, now.UnixMilli())
 	results := make([]openapi.ChangeResult, len(changes))
 	for index, pending := range changes {
 		if code := pending.findRejectionCode(current, now); code != nil {
@@ -33,7 +34,7 @@ func (s *Service) saveChanges(ctx context.Context, userID uuid.UUID, changes []c
 			continue
 		}
 		results[index].Status = openapi.ChangeStatusAccepted
-		pending.queueWrite(batch, clampTimestamp(pending.updatedAt, now)).Exec(func(tag pgconn.CommandTag) error {
+		pending.queueWrite(batch, ClampTimestamp(pending.updatedAt, now)).Exec(func(tag pgconn.CommandTag) error {
 			if tag.RowsAffected() == 0 {
 				results[index] = buildRejection(openapi.ErrorCodeNotFound)
 			}
@@ -47,6 +48,9 @@ func (s *Service) saveChanges(ctx context.Context, userID uuid.UUID, changes []c
 	if areAllRejected(results, openapi.ErrorCodeInvalidValue) {
 		return nil, problem.New(openapi.ErrorCodeInvalidValue, "every change contains a NUL character")
 	}
+	if !slices.ContainsFunc(results, isAccepted) {
+		return results, nil
+	}
 	if err := s.Pool.SendBatch(ctx, batch).Close(); err != nil {
 		return nil, fmt.Errorf("save %d changes of user %s: %w", len(changes), userID, err)
 	}
@@ -55,6 +59,10 @@ func (s *Service) saveChanges(ctx context.Context, userID uuid.UUID, changes []c
 
 func buildRejection(code openapi.ErrorCode) openapi.ChangeResult {
 	return openapi.ChangeResult{Status: openapi.ChangeStatusRejected, Code: &code}
+}
+
+func isAccepted(result openapi.ChangeResult) bool {
+	return result.Status == openapi.ChangeStatusAccepted
 }
 
 func areAllRejected(results []openapi.ChangeResult, code openapi.ErrorCode) bool {
