@@ -4,12 +4,10 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
-	"net/http"
 	"runtime/debug"
 	"strconv"
 	"time"
 
-	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/gin-gonic/gin"
 	"github.com/jonboulle/clockwork"
 
@@ -90,31 +88,6 @@ func enforceContract(operations map[string]operation, sessions *auth.Service) gi
 		}
 		c.Next()
 	}
-}
-
-func validateRequest(c *gin.Context, current operation) error {
-	if c.Request.ContentLength > current.maxBodyBytes {
-		return &http.MaxBytesError{Limit: current.maxBodyBytes}
-	}
-	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, current.maxBodyBytes)
-
-	pathParameters := make(map[string]string, len(c.Params))
-	for _, parameter := range c.Params {
-		pathParameters[parameter.Key] = parameter.Value
-	}
-	return openapi3filter.ValidateRequest(c.Request.Context(), &openapi3filter.RequestValidationInput{
-		Request:    c.Request,
-		PathParams: pathParameters,
-		Route:      current.route,
-		Options: &openapi3filter.Options{
-			AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
-			// An upload is checked by its content, whatever media type its part declares.
-			ExcludeRequestBody: !current.acceptsJSON(),
-			// The handler receives the validated value. Decoding again would let a duplicate key
-			// in another letter case bypass validation.
-			KeepValidatedValue: true,
-		},
-	})
 }
 
 // copyGinContext hands each handler a copy: Gin reuses the original for the next request, while
