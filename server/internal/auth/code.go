@@ -9,6 +9,7 @@ import (
 	netmail "net/mail"
 	"strings"
 	"time"
+	"unicode"
 
 	"github.com/jackc/pgx/v5"
 	"golang.org/x/crypto/bcrypt"
@@ -38,7 +39,9 @@ func GenerateRandomCode() (string, error) {
 // NormalizeEmail trims and lowercases a bare address, and refuses anything else.
 func NormalizeEmail(input string) (string, error) {
 	email := strings.ToLower(strings.TrimSpace(input))
-	if parsed, err := netmail.ParseAddress(email); err != nil || parsed.Address != email {
+	// ParseAddress accepts every character outside ASCII.
+	hasBlankCharacter := strings.ContainsFunc(email, unicode.IsControl) || strings.ContainsFunc(email, unicode.IsSpace)
+	if parsed, err := netmail.ParseAddress(email); err != nil || parsed.Address != email || hasBlankCharacter {
 		return "", problem.New(openapi.ErrorCodeInvalidEmail, "email is not a valid address")
 	}
 	return email, nil

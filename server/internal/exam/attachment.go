@@ -60,8 +60,9 @@ func (s *Service) SaveAttachment(ctx context.Context, userID, examID uuid.UUID, 
 // sanitizeFileName returns one path segment that ends in one of extensions, because a device saves
 // the download under this name and chooses the viewer from its extension.
 func sanitizeFileName(fileName string, extensions []string) string {
-	baseName := strings.Trim(fileName[strings.LastIndexAny(fileName, `/\`)+1:], ". ")
-	baseName = cmp.Or(strings.ToValidUTF8(baseName[:min(len(baseName), maxFileNameBytes)], ""), "report")
+	baseName := fileName[strings.LastIndexAny(fileName, `/\`)+1:]
+	baseName = strings.ToValidUTF8(baseName[:min(len(baseName), maxFileNameBytes)], "")
+	baseName = cmp.Or(strings.Trim(baseName, ". "), "report")
 	if slices.Contains(extensions, strings.ToLower(path.Ext(baseName))) {
 		return baseName
 	}

@@ -29,7 +29,7 @@ type certificateChain struct {
 	leaf, intermediate, root *keyPair
 }
 
-func generateChain(t *testing.T) certificateChain {
+func generateChain(t testing.TB) certificateChain {
 	t.Helper()
 	root := issueCertificate(t, nil)
 	intermediate := issueCertificate(t, root, intermediateExtension)
@@ -38,7 +38,7 @@ func generateChain(t *testing.T) certificateChain {
 
 // issueCertificate returns a certificate valid for a year either side of apitest.StartTime. It is
 // self-signed when issuer is nil.
-func issueCertificate(t *testing.T, issuer *keyPair, extensions ...pkix.Extension) *keyPair {
+func issueCertificate(t testing.TB, issuer *keyPair, extensions ...pkix.Extension) *keyPair {
 	t.Helper()
 	privateKey := apitest.GenerateECDSAKey(t)
 	template := &x509.Certificate{
@@ -59,7 +59,7 @@ func issueCertificate(t *testing.T, issuer *keyPair, extensions ...pkix.Extensio
 	return &keyPair{certificate: certificate, privateKey: privateKey}
 }
 
-func (c certificateChain) signPayload(t *testing.T, payload jwt.MapClaims) string {
+func (c certificateChain) signPayload(t testing.TB, payload jwt.MapClaims) string {
 	t.Helper()
 	token := jwt.NewWithClaims(jwt.SigningMethodES256, payload)
 	token.Header["x5c"] = [][]byte{c.leaf.certificate.Raw, c.intermediate.certificate.Raw, c.root.certificate.Raw}
