@@ -1,8 +1,9 @@
+import { formatDate } from '@/lib/date/formatDate';
 import { formatCount } from '@/lib/text/formatCount';
 import { DayNoteSchema } from '@/services/api/generated/schemas.gen';
 
 import { MAX_FILE_MEGABYTES } from './decodeHistoryFile';
-import type { HistoryFormat, ImportFailure, SkippedGroup } from './types';
+import type { HistoryFormat, ImportFailure, SkippedGroup, SkipReason } from './types';
 
 export const HISTORY_FORMAT_LABELS: Record<HistoryFormat, string> = {
   clue: 'Clue',
@@ -60,4 +61,19 @@ export function describeSkippedGroup({ reason, count }: SkippedGroup): string {
     case 'already_logged':
       return `Details already in your diary on ${formatCount(count, 'day')} (yours are kept)`;
   }
+}
+
+/** The reasons whose examples are valid calendar dates. */
+const DATE_REASONS: SkipReason[] = [
+  'conflicting_value',
+  'truncated_note',
+  'future_date',
+  'already_logged',
+];
+
+export function describeSkippedExamples({ reason, count, examples }: SkippedGroup): string {
+  const labels = DATE_REASONS.includes(reason)
+    ? examples.map((date) => formatDate(date, 'short'))
+    : examples;
+  return `${count > labels.length ? 'Such as ' : ''}${labels.join(' · ')}`;
 }

@@ -6,7 +6,7 @@ import { SkipLog } from './SkipLog';
 import type { ParsedHistory, SkippedGroup } from './types';
 
 /** Last write wins, so the epoch loses to every entry of hers, even one not yet synced. */
-const IMPORT_TIMESTAMP = '1970-01-01T00:00:00.000Z';
+export const IMPORT_TIMESTAMP = '1970-01-01T00:00:00.000Z';
 
 export interface ImportPlan {
   /** One change per day that gains a field, oldest first. Queue them with their `updatedAt`. */
