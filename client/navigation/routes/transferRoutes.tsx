@@ -1,5 +1,6 @@
 import { Stack } from '@/navigation/stack';
 import { ImportHistoryScreen } from '@/screens/import/ImportHistoryScreen';
+import { ExportPdfScreen } from '@/screens/record/ExportPdfScreen';
 
 export const transferRoutes = (
   <>
@@ -8,5 +9,6 @@ export const transferRoutes = (
       component={ImportHistoryScreen}
       options={{ title: 'Import history' }}
     />
+    <Stack.Screen name="ExportPdf" component={ExportPdfScreen} options={{ title: 'Export PDF' }} />
   </>
 );

@@ -1,0 +1,37 @@
+import { Switch } from 'react-native';
+
+import type { Tone } from '@/constants/theme';
+
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+import { useColors } from './useColors';
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  value: boolean;
+  isDisabled?: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, isDisabled, onChange, ...rowProps }: SwitchRowProps) {
+  const colors = useColors();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          disabled={isDisabled}
+          onValueChange={onChange}
+          trackColor={{ false: colors.outline, true: colors.leafShade }}
+          thumbColor={colors.onHero}
+          ios_backgroundColor={colors.outline}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import { PAIN_LOCATION_LABELS, SYMPTOM_LABELS } from '@/constants/tracking';
+import { formatDate } from '@/lib/date/formatDate';
+import {
+  describePainSeries,
+  formatLoggedDays,
+  listTrendStats,
+  NO_VALUE,
+} from '@/lib/summary/figureText';
+import { formatCount } from '@/lib/text/formatCount';
+import { TREND_DAY_COUNT } from '@/lib/trends/figures';
+import { compareSymptomShares } from '@/lib/trends/symptomComparison';
+import type { SymptomShare } from '@/lib/trends/symptoms';
+
+import {
+  joinParts,
+  renderBar,
+  renderCaption,
+  renderSection,
+  renderStats,
+  renderTable,
+  renderUnbroken,
+} from './elements';
+import { type Content, html, type Markup } from './html';
+import { renderPainChart } from './painChart';
+import type { PdfContext } from './types';
+
+const MAX_FREQUENT_ITEM_COUNT = 4;
+
+function renderMostFrequent(title: string, counts: [label: string, dayCount: number][]): Content {
+  if (counts.length === 0) return null;
+  const items = counts
+    .slice(0, MAX_FREQUENT_ITEM_COUNT)
+    .map(([label, dayCount]) => `${label} ${formatCount(dayCount, 'day')}`);
+  return html`<p><b>${title}</b> ${joinParts(items)}</p>`;
+}
+
+export function renderPainOverview({ summary: { trends } }: PdfContext): Markup {
+  const { startDate, endDate, loggedDayCount, painSeries, symptomCounts } = trends;
+  const title = `Pain and symptoms, last ${TREND_DAY_COUNT} days`;
+  const dateRange = `${formatDate(startDate, 'short')} to ${formatDate(endDate, 'short')}`;
+  if (loggedDayCount === 0) {
+    return renderSection(title, dateRange, renderCaption('No days logged.'));
+  }
+  return renderSection(title, dateRange, [
+    renderStats([
+      ...listTrendStats(trends),
+      { value: String(loggedDayCount), label: 'Days logged', caption: `Out of ${TREND_DAY_COUNT}` },
+    ]),
+    painSeries.hasEnoughData && renderPainChart(painSeries.value),
+    html`<p class="spaced">${describePainSeries(trends)}</p>`,
+    symptomCounts.hasEnoughData &&
+      renderMostFrequent(
+        'Most logged:',
+        symptomCounts.value.map(({ symptom, dayCount }) => [SYMPTOM_LABELS[symptom], dayCount]),
+      ),
+    renderMostFrequent(
+      'Pain sites:',
+      trends.painLocationCounts.map((count) => [
+        PAIN_LOCATION_LABELS[count.location],
+        count.dayCount,
+      ]),
+    ),
+  ]);
+}
+
+function renderShare(share: SymptomShare['periodDays']): Content {
+  if (!share.hasEnoughData) return NO_VALUE;
+  const { percentage, dayCount } = share.value;
+  return renderBar(
+    percentage,
+    html`<b>${percentage}%</b> <span class="muted">(${dayCount} of ${share.loggedDayCount})</span>`,
+  );
+}
+
+export function renderSymptomShares({ summary: { trends } }: PdfContext): Content {
+  if (!trends.symptomCounts.hasEnoughData || trends.symptomShares.length === 0) return null;
+  const hasPeriodDays = trends.periodDayCount > 0;
+  const headings = hasPeriodDays ? ['Logged period days', 'Other logged days'] : ['Logged days'];
+  const columns = [
+    { heading: 'Symptom', widthPercent: 26 },
+    ...headings.map((heading) => ({ heading })),
+  ];
+  const { bowelAndBladder } = compareSymptomShares(trends.symptomShares);
+  const highlightedSymptoms = new Set(bowelAndBladder.map(({ symptom }) => symptom));
+  const rows = [
+    ...trends.symptomShares.filter(({ symptom }) => highlightedSymptoms.has(symptom)),
+    ...trends.symptomShares.filter(({ symptom }) => !highlightedSymptoms.has(symptom)),
+  ].map(({ symptom, periodDays, otherDays }) => [
+    highlightedSymptoms.has(symptom)
+      ? html`<b>${SYMPTOM_LABELS[symptom]}</b>`
+      : SYMPTOM_LABELS[symptom],
+    ...(hasPeriodDays ? [periodDays, otherDays] : [otherDays]).map(renderShare),
+  ]);
+  return renderUnbroken(
+    renderSection(
+      `Symptoms, last ${TREND_DAY_COUNT} days`,
+      formatLoggedDays(trends.loggedDayCount),
+      [
+        renderTable(columns, rows),
+        highlightedSymptoms.size > 0 && renderCaption('Bowel and bladder symptoms are in bold.'),
+      ],
+    ),
+  );
+}

@@ -1,0 +1,53 @@
+import { execFileSync } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+
+import { addCalendarDays, toCalendarDate } from '@/lib/date/calendarDate';
+
+import { getButton, openTab } from './app';
+
+export const getDateDaysAgo = (dayCount: number) =>
+  addCalendarDays(toCalendarDate(new Date()), -dayCount);
+
+export async function openImportScreen(page: Page) {
+  await openTab(page, 'Record');
+  await getButton(page, 'Settings').click();
+  await getButton(page, /Import/).click();
+}
+
+export async function chooseFile(page: Page, name: string, content: string) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, /^Choose (a|another) file$/).click();
+  await (
+    await fileChooser
+  ).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+}
+
+export async function openExportScreen(page: Page) {
+  await openTab(page, 'Record');
+  await getButton(page, 'Export PDF').click();
+}
+
+/** The browser's stand-in for the PDF service downloads the HTML that a phone would print. */
+export async function downloadSummaryHtml(page: Page): Promise<string> {
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Share PDF').click();
+  return readFile(await (await download).path(), 'utf8');
+}
+
+export async function printPdf(page: Page, html: string, options?: Parameters<Page['pdf']>[0]) {
+  const printPage = await page.context().newPage();
+  await printPage.setContent(html);
+  const pdf = await printPage.pdf({ format: 'A4', ...options });
+  await printPage.close();
+  return pdf;
+}
+
+/** One string per page, with each run of white space reduced to a space. Needs Poppler. */
+export function extractPageTexts(pdf: Buffer): string[] {
+  return execFileSync('pdftotext', ['-layout', '-', '-'], { input: pdf, encoding: 'utf8' })
+    .split('\f')
+    .slice(0, -1)
+    .map((text) => text.replace(/\s+/g, ' '));
+}
