@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { useReceiptCheck } from '@/hooks/useBilling';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { useReminderSchedule, useReminderTaps } from '@/hooks/useReminders';
 import { useAutomaticSync } from '@/hooks/useSync';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { RecordScreen } from '@/screens/record/RecordScreen';
@@ -18,6 +19,8 @@ export function PatientTabNavigator() {
   useAutomaticSync();
   useLiveUpdates();
   useReceiptCheck();
+  useReminderSchedule();
+  useReminderTaps();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
