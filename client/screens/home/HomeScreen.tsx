@@ -12,6 +12,7 @@ import { useUser } from '@/hooks/useUser';
 import { formatDate } from '@/lib/date/formatDate';
 
 import { JourneySteps } from './JourneySteps';
+import { TodayStrip } from './TodayStrip';
 
 export function HomeScreen() {
   const navigation = useNavigation();
@@ -38,6 +39,7 @@ export function HomeScreen() {
         }
       />
       <SyncBanner {...syncBannerProps} />
+      <TodayStrip />
       <QueryBoundary query={journeyQuery} skeleton={[40, 150, 52, 52, 52, 52]} isOnHero>
         {(journey) => <JourneySteps journey={journey} />}
       </QueryBoundary>

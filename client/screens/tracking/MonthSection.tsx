@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Banner, ErrorBanner } from '@/components/Banner';
+import { playSelectionHaptic } from '@/components/haptics';
+import { useToday } from '@/hooks/useClock';
+import { useSaveDay } from '@/hooks/useDayLog';
+import type { TrackingData } from '@/hooks/useTracking';
+import { findPeriods, getCycleDayNumber, isBleedingDay } from '@/lib/cycle/periods';
+import { getCycleStatus } from '@/lib/cycle/status';
+import { listDayDoses } from '@/lib/treatment/doses';
+import type { CycleDay } from '@/services/api/generated';
+
+import { ForecastCard } from './ForecastCard';
+import { MonthCard } from './MonthCard';
+import { TodaySummaryCard } from './TodaySummaryCard';
+
+interface MonthSectionProps extends TrackingData {
+  isEditingPeriod: boolean;
+  onEditPeriod: () => void;
+}
+
+export function MonthSection({
+  cycleDays,
+  treatments,
+  treatmentLogs,
+  isEditingPeriod,
+  onEditPeriod,
+}: MonthSectionProps) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { saveDay, error } = useSaveDay();
+  const periods = findPeriods(cycleDays);
+  const status = getCycleStatus(periods, today);
+  const forecast = 'forecast' in status ? status.forecast : undefined;
+
+  const openDayLog = ({ date }: CycleDay) => navigation.navigate('DayLog', { date });
+
+  function togglePeriodDay(day: CycleDay): void {
+    playSelectionHaptic();
+    saveDay({ date: day.date, fields: { flow: isBleedingDay(day) ? null : 'medium' } });
+  }
+
+  return (
+    <>
+      <ErrorBanner error={error} />
+      <MonthCard
+        cycleDays={cycleDays}
+        treatmentLogs={treatmentLogs}
+        predictedDates={forecast?.prediction ? forecast.predictedDates : []}
+        today={today}
+        isEditingPeriod={isEditingPeriod}
+        onPressDay={isEditingPeriod ? togglePeriodDay : openDayLog}
+      />
+      {isEditingPeriod ? (
+        <Banner
+          tone="primary"
+          icon="droplet"
+          title="Tap each day you had your period."
+          message="It is saved as medium flow, which you can change in that day's log. Tap again to remove it."
+        />
+      ) : (
+        <>
+          <ForecastCard status={status} onEditPeriod={onEditPeriod} />
+          <TodaySummaryCard
+            day={cycleDays.find(({ date }) => date === today) ?? { date: today }}
+            doses={listDayDoses(treatments, treatmentLogs, today)}
+            cycleDayNumber={getCycleDayNumber(periods, today)}
+          />
+        </>
+      )}
+    </>
+  );
+}

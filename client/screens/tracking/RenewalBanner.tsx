@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Banner } from '@/components/Banner';
+import { useIsEntitled, useSubscriptionQuery } from '@/hooks/useSubscription';
+
+/** Renders nothing while she is entitled or her status is unknown. */
+export function RenewalBanner() {
+  const navigation = useNavigation();
+  const { data: subscription } = useSubscriptionQuery();
+  const isEntitled = useIsEntitled();
+  if (isEntitled || !subscription) return null;
+  return (
+    <Banner
+      tone="neutral"
+      icon="lock"
+      title="Avens Plus has ended."
+      message="You can still read and clear what you logged."
+      action={{ label: 'Renew to keep logging', onPress: () => navigation.navigate('Paywall') }}
+    />
+  );
+}

@@ -1,0 +1,141 @@
+import { Chip } from '@/components/Chip';
+import { DateTimeField } from '@/components/DateTimeField';
+import { Field } from '@/components/Field';
+import { Column, Row } from '@/components/Layout';
+import { OptionCard } from '@/components/OptionCard';
+import { ReminderHint } from '@/components/ReminderHint';
+import { TextField } from '@/components/TextField';
+import { TREATMENT_SCHEDULE_LABELS, TREATMENT_SCHEDULES } from '@/constants/tracking';
+import { useFirstWeekday } from '@/hooks/useFirstWeekday';
+import { useReminderPermission } from '@/hooks/useReminderPermission';
+import { useServices } from '@/hooks/useServices';
+import { formatWeekday, listWeekdays } from '@/lib/date/weekday';
+import type { TreatmentForm } from '@/lib/treatment/treatmentForm';
+import type { CalendarDate } from '@/services/api/generated';
+import { DoseSchema, TreatmentNameSchema } from '@/services/api/generated/schemas.gen';
+
+const DEFAULT_REMINDER_TIME = '08:00';
+
+interface TreatmentFormFieldsProps {
+  form: TreatmentForm;
+  nameError: string | undefined;
+  maxStartDate: CalendarDate;
+  onChange: (change: Partial<TreatmentForm>) => void;
+}
+
+export function TreatmentFormFields({
+  form,
+  nameError,
+  maxStartDate,
+  onChange,
+}: TreatmentFormFieldsProps) {
+  const { DateTimePicker } = useServices();
+  const firstWeekday = useFirstWeekday();
+  return (
+    <Column gap="lg">
+      <TextField
+        label="Name"
+        placeholder="A medicine, or a therapy"
+        value={form.name}
+        error={nameError}
+        maxLength={TreatmentNameSchema.maxLength}
+        autoCorrect={false}
+        onChangeText={(name) => onChange({ name })}
+      />
+      <TextField
+        label="Dose (optional)"
+        placeholder="For example, 1 tablet"
+        value={form.dose}
+        maxLength={DoseSchema.maxLength}
+        autoCapitalize="none"
+        autoCorrect={false}
+        onChangeText={(dose) => onChange({ dose })}
+      />
+      <Field label="How often">
+        <Row wrap gap="sm" role="radiogroup" aria-label="How often">
+          {TREATMENT_SCHEDULES.map((schedule) => (
+            <Chip
+              key={schedule}
+              role="radio"
+              label={TREATMENT_SCHEDULE_LABELS[schedule]}
+              isSelected={schedule === form.schedule}
+              onPress={() => onChange({ schedule })}
+              style={{ flexGrow: 1 }}
+            />
+          ))}
+        </Row>
+      </Field>
+      {form.schedule === 'weekly' && (
+        <Field label="Day of the week">
+          <Row wrap gap="sm" role="radiogroup" aria-label="Day of the week">
+            {listWeekdays(firstWeekday).map((weekday) => (
+              <Chip
+                key={weekday}
+                role="radio"
+                label={formatWeekday(weekday, 'shortWeekday')}
+                accessibilityLabel={formatWeekday(weekday, 'weekday')}
+                isSelected={weekday === form.weekday}
+                onPress={() => onChange({ weekday })}
+                style={{ minWidth: '22%' }}
+              />
+            ))}
+          </Row>
+        </Field>
+      )}
+      <DateTimeField
+        Picker={DateTimePicker}
+        label="Start date"
+        mode="date"
+        max={maxStartDate}
+        value={form.startDate}
+        onChange={(startDate) => onChange({ startDate })}
+      />
+      {form.schedule !== 'as_needed' && (
+        <ReminderFields
+          time={form.reminderTime}
+          onChange={(reminderTime) => onChange({ reminderTime })}
+        />
+      )}
+    </Column>
+  );
+}
+
+interface ReminderFieldsProps {
+  time: string | null;
+  onChange: (time: string | null) => void;
+}
+
+function ReminderFields({ time, onChange }: ReminderFieldsProps) {
+  const { DateTimePicker } = useServices();
+  const reminderPermission = useReminderPermission();
+
+  function enableReminder(): void {
+    onChange(DEFAULT_REMINDER_TIME);
+    reminderPermission.requestPermission();
+  }
+
+  return (
+    <>
+      <OptionCard
+        role="checkbox"
+        tone="success"
+        label="Remind me"
+        isSelected={time !== null}
+        onPress={time === null ? enableReminder : () => onChange(null)}
+      />
+      {time !== null && (
+        <>
+          <DateTimeField
+            Picker={DateTimePicker}
+            label="Reminder time"
+            hint="The notification never names your treatment."
+            mode="time"
+            value={time}
+            onChange={onChange}
+          />
+          <ReminderHint {...reminderPermission} />
+        </>
+      )}
+    </>
+  );
+}
