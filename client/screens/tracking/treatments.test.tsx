@@ -1,0 +1,161 @@
+import { screen } from '@testing-library/react-native';
+
+import { setDeviceTime } from '@/testing/clock';
+import { confirmPickerValue } from '@/testing/fakes/DateTimePicker';
+import { SUBSCRIPTIONS } from '@/testing/fixtures/account';
+import { createTreatment } from '@/testing/fixtures/tracking';
+import { pressButton, pressControl, renderApp, typeText } from '@/testing/renderApp';
+import { expectUploads } from '@/testing/uploads';
+
+const treatment = createTreatment({ reminderTime: '08:00' });
+const { id } = treatment;
+
+const renderList = (options = {}) =>
+  renderApp({ tab: ['Calendar', { section: 'treatments' }], ...options });
+const renderEditForm = (options = {}) =>
+  renderList({
+    route: ['TreatmentForm', { treatmentId: id }],
+    treatments: [treatment],
+    ...options,
+  });
+
+beforeEach(() => setDeviceTime('2027-03-18T12:00:00Z'));
+
+test('an added treatment appears in the list', async () => {
+  await renderList();
+  await pressButton('Add a treatment');
+  await typeText('Name', 'Heat patch');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /Heat patch/ })).toBeVisible();
+});
+
+test('a weekly treatment is uploaded with every field', async () => {
+  const { server } = await renderList({ route: ['TreatmentForm'] });
+  await typeText('Name', ' Vitamin D ');
+  await typeText('Dose (optional)', '1 capsule');
+  await pressControl('radio', 'Weekly');
+  await pressControl('radio', 'Sunday');
+  await pressControl('checkbox', 'Remind me');
+  await pressButton(/Reminder time/);
+  confirmPickerValue('21:30');
+
+  await pressButton('Save');
+
+  await expectUploads(server, '/treatments', [
+    {
+      id: expect.any(String),
+      name: 'Vitamin D',
+      dose: '1 capsule',
+      schedule: 'weekly',
+      weekday: 0,
+      startDate: '2027-03-18',
+      reminderTime: '21:30',
+      active: true,
+    },
+  ]);
+});
+
+test('a blank name is refused beside its field', async () => {
+  await renderList({ route: ['TreatmentForm'] });
+  await typeText('Name', '  ');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Enter the name of the treatment.')).toBeVisible();
+});
+
+test('an edit uploads only the changed field', async () => {
+  const { server } = await renderEditForm();
+  await typeText('Dose (optional)', '4 mg');
+
+  await pressButton('Save');
+
+  await expectUploads(server, '/treatments', [{ id, dose: '4 mg' }]);
+});
+
+test('a failed save keeps her input', async () => {
+  const { services } = await renderEditForm();
+  await typeText('Dose (optional)', '4 mg');
+  services.keyValueStore.multiSet.mockRejectedValue(new Error('Disk full'));
+
+  await pressButton('Save');
+
+  await screen.findByText(/could not be saved on your phone/);
+  expect(screen.getByDisplayValue('4 mg')).toBeVisible();
+});
+
+test('a stopped treatment stays listed with its dates', async () => {
+  await renderEditForm();
+
+  await pressButton('Stop treatment');
+
+  expect(await screen.findByText('Jan 1, 2027 to Mar 18, 2027')).toBeVisible();
+});
+
+test('restarting clears the end date', async () => {
+  const { server } = await renderEditForm({
+    treatments: [createTreatment({ active: false, endDate: '2027-02-01' })],
+  });
+
+  await pressButton('Restart treatment');
+
+  await expectUploads(server, '/treatments', [{ id, active: true, endDate: null }]);
+});
+
+test('an unknown treatment is not found', async () => {
+  await renderEditForm({ treatments: [] });
+
+  expect(await screen.findByText('Not found')).toBeVisible();
+});
+
+test('refusing the permission prompt shows a hint in the form', async () => {
+  const { services } = await renderList({ route: ['TreatmentForm'] });
+  services.reminders.promptResult = 'denied';
+
+  await pressControl('checkbox', 'Remind me');
+
+  expect(await screen.findByText('Notifications are off.')).toBeVisible();
+});
+
+test('the hint in the list opens the system settings', async () => {
+  const { services } = await renderList({
+    treatments: [treatment],
+    configure: ({ reminders }) => (reminders.permission = 'denied'),
+  });
+
+  await pressButton('Open settings');
+
+  expect(services.reminders.openSettings).toHaveBeenCalledTimes(1);
+});
+
+describe('with an expired subscription', () => {
+  const subscription = SUBSCRIPTIONS.expired;
+
+  test('an edit leads to the paywall', async () => {
+    await renderEditForm({ subscription });
+    await typeText('Dose (optional)', '4 mg');
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeVisible();
+  });
+
+  test('a treatment can be stopped', async () => {
+    const { server } = await renderEditForm({ subscription });
+
+    await pressButton('Stop treatment');
+
+    await expectUploads(server, '/treatments', [{ id, active: false, endDate: '2027-03-18' }]);
+  });
+
+  test('a reminder can be removed', async () => {
+    const { server } = await renderEditForm({ subscription });
+    await pressControl('checkbox', 'Remind me');
+
+    await pressButton('Save');
+
+    await expectUploads(server, '/treatments', [{ id, reminderTime: null }]);
+  });
+});
