@@ -3,6 +3,7 @@ import { CLOSABLE_OPTIONS } from '@/navigation/screenOptions';
 import { Stack } from '@/navigation/stack';
 import { ConsultationNoteScreen } from '@/screens/midwife/ConsultationNoteScreen';
 import { ConsultationScreen } from '@/screens/midwife/ConsultationScreen';
+import { PatientSummaryScreen } from '@/screens/midwife/PatientSummaryScreen';
 import { PublishSlotsScreen } from '@/screens/midwife/PublishSlotsScreen';
 
 export const midwifeRoutes = (
@@ -22,6 +23,11 @@ export const midwifeRoutes = (
       name="ConsultationNote"
       component={ConsultationNoteScreen}
       options={{ ...CLOSABLE_OPTIONS, title: 'Consultation note' }}
+    />
+    <Stack.Screen
+      name="PatientSummary"
+      component={PatientSummaryScreen}
+      options={{ title: 'Patient summary' }}
     />
   </>
 );
