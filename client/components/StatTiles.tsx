@@ -7,6 +7,8 @@ import { Row } from './Layout';
 import { Text } from './Text';
 
 const MIN_TILE_WIDTH = 84;
+/** A longer value, such as a range, needs a smaller font to fit the narrowest tile. */
+const MAX_FULL_SIZE_LENGTH = 4;
 
 /** A row of figures that wraps when the text is large. */
 export function StatTiles({
@@ -29,7 +31,9 @@ export function StatTiles({
             borderRadius: RADII.option,
           }}
         >
-          <Text variant="heading">{value}</Text>
+          <Text variant="heading" style={value.length > MAX_FULL_SIZE_LENGTH && styles.longValue}>
+            {value}
+          </Text>
           <Text variant="caption" color="textSecondary">
             {label}
           </Text>
@@ -45,5 +49,6 @@ export function StatTiles({
 }
 
 const styles = StyleSheet.create({
+  longValue: { fontSize: 18 },
   caption: { marginTop: 'auto', paddingTop: SPACING.sm, fontSize: 11, lineHeight: 15 },
 });

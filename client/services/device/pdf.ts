@@ -22,6 +22,8 @@ const IOS_MARGINS_PT = { top: 36, right: 36, bottom: 36, left: 36 };
 export const pdfService: PdfService = {
   async sharePdf({ html, paperSize, fileName }) {
     const { uri } = await printToFileAsync({
+      // Android's WebView otherwise applies the system font scale, and page 1 would overflow.
+      textZoom: 100,
       html,
       ...PAGE_SIZES_PT[paperSize],
       margins: IOS_MARGINS_PT,
