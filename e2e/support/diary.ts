@@ -1,26 +1,21 @@
-import { addCalendarDays, toCalendarDate } from '@/lib/date/calendarDate';
 import type { CycleDay } from '@/services/api/generated';
 
+import { getRelativeDate, saveCycleDays } from './tracking';
 import type { TestUser } from './users';
 
-const MAX_CHANGE_COUNT = 500;
+export const MAX_CHANGE_COUNT = 500;
 
 type DayFields = Omit<CycleDay, 'date'>;
 
-export const getPastDate = (daysAgo: number) =>
-  addCalendarDays(toCalendarDate(new Date()), -daysAgo);
-
 /** Saves `days` (oldest first) on consecutive dates that end yesterday. A null day is not logged. */
-export async function saveDiary({ api }: TestUser, days: (DayFields | null)[]) {
-  const updatedAt = new Date().toISOString();
-  const changes = days.flatMap((fields, index) =>
-    fields ? { ...fields, date: getPastDate(days.length - index), updatedAt } : [],
+export async function saveDiary(user: TestUser, days: (DayFields | null)[]): Promise<CycleDay[]> {
+  const cycleDays = days.flatMap((fields, index) =>
+    fields ? { ...fields, date: getRelativeDate(index - days.length) } : [],
   );
-  for (let offset = 0; offset < changes.length; offset += MAX_CHANGE_COUNT) {
-    await api.saveCycleDays({
-      body: { changes: changes.slice(offset, offset + MAX_CHANGE_COUNT) },
-    });
+  for (let offset = 0; offset < cycleDays.length; offset += MAX_CHANGE_COUNT) {
+    await saveCycleDays(user, cycleDays.slice(offset, offset + MAX_CHANGE_COUNT));
   }
+  return cycleDays;
 }
 
 /** Every day of one cycle: a painful five-day period, mild days, then rising pain. */

@@ -12,7 +12,7 @@ import { AxisLabel } from './AxisLabel';
 import { LegendItem } from './LegendItem';
 
 const PLOT_HEIGHT = 120;
-const MARGINS = { top: 10, right: 4, bottom: 22, left: 20 };
+const MARGINS = { top: 10, right: 4, bottom: 22, left: 22 };
 const CHART_HEIGHT = MARGINS.top + PLOT_HEIGHT + MARGINS.bottom;
 const PERIOD_OPACITY = 0.2;
 

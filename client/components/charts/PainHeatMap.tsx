@@ -12,7 +12,7 @@ import type { HeatMapRow } from '@/lib/trends/heatMap';
 import { AxisLabel } from './AxisLabel';
 import { LegendItem } from './LegendItem';
 
-const MARGINS = { top: 20, right: 4, left: 48 };
+const MARGINS = { top: 20, right: 4, left: 52 };
 const ROW_HEIGHT = 30;
 const CELL_HEIGHT = 19;
 const CELL_WIDTH_RATIO = 0.84;

@@ -17,10 +17,13 @@ export function ExamSummary({
   record: { exams, appointments },
   onOpenAttachment,
 }: ExamSummaryProps) {
-  const referralsWithoutExam = appointments
-    .flatMap(({ referral }) => referral ?? [])
-    .filter(({ id }) => !exams.some(({ referral }) => referral?.id === id));
-  if (exams.length + referralsWithoutExam.length === 0) {
+  // A referral often plans several exams; it is listed once, after them.
+  const referralsById = new Map(
+    [...exams, ...appointments].flatMap(({ referral }) =>
+      referral ? [[referral.id, referral] as const] : [],
+    ),
+  );
+  if (exams.length + referralsById.size === 0) {
     return (
       <EmptyState
         illustration="exams"
@@ -34,7 +37,7 @@ export function ExamSummary({
       {exams.map((exam) => {
         const { id, resultNote, attachment } = exam;
         return (
-          <ExamCard key={id} exam={exam}>
+          <ExamCard key={id} exam={{ ...exam, referral: undefined }}>
             {resultNote ? (
               <Column>
                 <Text variant="overline" color="textSecondary">
@@ -55,7 +58,7 @@ export function ExamSummary({
           </ExamCard>
         );
       })}
-      {referralsWithoutExam.map((referral) => (
+      {[...referralsById.values()].map((referral) => (
         <ReferralCard key={referral.id} referral={referral} />
       ))}
     </>

@@ -1,34 +1,37 @@
+import { Card } from '@/components/Card';
+import { ChartNotice } from '@/components/charts/EmptyChartCard';
 import { Disclaimer } from '@/components/Disclaimer';
-import { SectionTitle } from '@/components/Heading';
 import type { IconName } from '@/components/Icon';
-import { Column } from '@/components/Layout';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { StatTiles } from '@/components/StatTiles';
 import { Text } from '@/components/Text';
+import type { CycleSummary } from '@/lib/cycle/summary';
 import type { ScreeningResult } from '@/lib/screening/results';
-import { describeLastPeriod, listCycleStats } from '@/lib/summary/cycleText';
-import { listTrendStats, type Stat } from '@/lib/summary/figureText';
+import { describeLastPeriod, formatLengthRange, listCycleStats } from '@/lib/summary/cycleText';
+import { listTrendStats } from '@/lib/summary/figureText';
 import type { HealthSummary } from '@/lib/summary/healthSummary';
 import { describeSchedule, describeTreatmentDates } from '@/lib/summary/treatmentText';
 import { MAX_PAIN, TREND_DAY_COUNT } from '@/lib/trends/figures';
+import type { Treatment } from '@/services/api/generated';
 
 import { CoreSymptomsCard } from './CoreSymptomsCard';
 import { ExpandableList } from './ExpandableList';
+import { ReportSection } from './ReportSection';
 import { ResultDisclosure } from './ResultDisclosure';
 import { ScoreHeadline } from './ScoreHeadline';
 
-export function SummaryOverview({
-  summary,
-  results,
-}: {
+interface SummaryOverviewProps {
   summary: HealthSummary;
   results: ScreeningResult[];
-}) {
+}
+
+export function SummaryOverview({ summary, results }: SummaryOverviewProps) {
   const { mainResult, coreSymptoms, trends, cycles, currentTreatments } = summary;
+  const hasRecentLogs = trends.loggedDayCount > 0;
   return (
     <>
-      {mainResult ? (
+      {mainResult && (
         <>
           <ListCard>
             <ScoreHeadline result={mainResult} />
@@ -36,80 +39,74 @@ export function SummaryOverview({
           <Disclaimer />
           <CoreSymptomsCard answers={coreSymptoms} />
         </>
-      ) : (
-        <EmptyRow icon="activity" title="No scores yet" />
       )}
-
-      {trends.loggedDayCount > 0 ? (
-        <StatSection
-          title={`Last ${TREND_DAY_COUNT} days`}
-          caption={`Pain from 0 to ${MAX_PAIN}`}
-          stats={listTrendStats(trends)}
+      <ReportSection
+        title={`Last ${TREND_DAY_COUNT} days`}
+        caption={hasRecentLogs ? `Pain from 0 to ${MAX_PAIN}` : undefined}
+      >
+        {hasRecentLogs ? (
+          <StatTiles stats={listTrendStats(trends)} />
+        ) : (
+          <EmptyCard icon="bar-chart-2" message="Nothing logged" />
+        )}
+      </ReportSection>
+      <CycleSection cycles={cycles} />
+      <ReportSection title="Current treatments">
+        <TreatmentList treatments={currentTreatments} />
+      </ReportSection>
+      <ReportSection title="Scores and answers">
+        {results.length === 0 && <EmptyCard icon="activity" message="No scores yet" />}
+        <ExpandableList
+          name="Scores and answers"
+          items={results}
+          initialCount={3}
+          renderItem={(result) => <ResultDisclosure key={result.id} result={result} />}
         />
-      ) : (
-        <EmptyRow icon="bar-chart-2" title={`Nothing logged in the last ${TREND_DAY_COUNT} days`} />
-      )}
-
-      {cycles.lastPeriodStartDate ? (
-        <StatSection
-          title="Cycles"
-          caption={describeLastPeriod(cycles)}
-          stats={listCycleStats(cycles)}
-        />
-      ) : (
-        <EmptyRow icon="refresh-cw" title={describeLastPeriod(cycles)} />
-      )}
-
-      {currentTreatments.length > 0 ? (
-        <>
-          <SectionTitle title="Current treatments" />
-          <ListCard>
-            {currentTreatments.map((treatment) => (
-              <ListRow
-                key={treatment.id}
-                icon="plus-square"
-                tone="success"
-                title={treatment.name}
-                subtitle={`${describeSchedule(treatment)} · ${describeTreatmentDates(treatment)}`}
-              />
-            ))}
-          </ListCard>
-        </>
-      ) : (
-        <EmptyRow icon="plus-square" title="No current treatments" />
-      )}
-
-      {results.length > 0 && <SectionTitle title="Scores and answers" />}
-      <ExpandableList
-        name="Scores and answers"
-        items={results}
-        initialCount={3}
-        renderItem={(result) => <ResultDisclosure key={result.id} result={result} />}
-      />
+      </ReportSection>
     </>
   );
 }
 
-function StatSection({ title, caption, stats }: { title: string; caption: string; stats: Stat[] }) {
+function CycleSection({ cycles }: { cycles: CycleSummary }) {
+  if (!cycles.recent) {
+    return (
+      <ReportSection title="Cycles">
+        <EmptyCard icon="refresh-cw" message={describeLastPeriod(cycles)} />
+      </ReportSection>
+    );
+  }
   return (
-    <Column gap="xs">
-      <SectionTitle
-        title={title}
-        action={
-          <Text variant="caption" color="textSecondary">
-            {caption}
-          </Text>
-        }
-      />
-      <StatTiles stats={stats} />
-    </Column>
+    <ReportSection title="Cycles" caption={`Lately ${formatLengthRange(cycles.recent)} days`}>
+      <StatTiles stats={listCycleStats(cycles)} />
+      <Text variant="caption" color="textSecondary" align="center">
+        {describeLastPeriod(cycles)}
+      </Text>
+    </ReportSection>
   );
 }
 
-function EmptyRow({ icon, title }: { icon: IconName; title: string }) {
+function TreatmentList({ treatments }: { treatments: Treatment[] }) {
+  if (treatments.length === 0)
+    return <EmptyCard icon="plus-square" message="No current treatments" />;
   return (
     <ListCard>
-      <ListRow icon={icon} title={title} />
+      {treatments.map((treatment) => (
+        <ListRow
+          key={treatment.id}
+          icon="plus-square"
+          tone="success"
+          title={treatment.name}
+          subtitle={`${describeSchedule(treatment)} · ${describeTreatmentDates(treatment)}`}
+        />
+      ))}
     </ListCard>
+  );
+}
+
+function EmptyCard({ icon, message }: { icon: IconName; message: string }) {
+  return (
+    <Card>
+      <ChartNotice icon={icon} message={message} />
+    </Card>
   );
 }

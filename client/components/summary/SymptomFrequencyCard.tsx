@@ -22,7 +22,8 @@ export function SymptomFrequencyCard({ trends: { symptomCounts } }: { trends: Tr
       />
     );
   }
-  if (symptomCounts.value.length === 0) {
+  const [mostFrequent] = symptomCounts.value;
+  if (!mostFrequent) {
     return (
       <EmptyChartCard
         title={TITLE}
@@ -43,7 +44,7 @@ export function SymptomFrequencyCard({ trends: { symptomCounts } }: { trends: Tr
             label={SYMPTOM_LABELS[symptom]}
             valueText={formatCount(dayCount, 'day')}
             value={dayCount}
-            maxValue={loggedDayCount}
+            maxValue={mostFrequent.dayCount}
           />
         )}
       />

@@ -126,12 +126,12 @@ function ShareBar({ percentage, color }: { percentage: number; color: ColorToken
   const minWidth = PERCENTAGE_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row grow gap="xs">
+      <Text variant="caption" weight="semibold" color={color} style={{ minWidth }}>
+        {percentage}%
+      </Text>
       <Column grow>
         <ProgressBar value={percentage} maxValue={100} color={color} />
       </Column>
-      <Text variant="caption" color="textSecondary" align="right" style={{ minWidth }}>
-        {percentage}%
-      </Text>
     </Row>
   );
 }

@@ -61,7 +61,12 @@ function ComparisonTile({ title, side }: { title: string; side: ComparisonSide }
   const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const stats = [
     createStat('Average pain', side.averagePain, formatAverage),
-    createStat('Days of plans missed', side.missedDays),
+    // The sides have different numbers of logged days, so a bare count would mislead.
+    createStat(
+      'Plans missed',
+      side.missedDays,
+      (dayCount) => `${dayCount} of ${side.missedDays.loggedDayCount}`,
+    ),
   ];
   return (
     <Card
@@ -70,7 +75,7 @@ function ComparisonTile({ title, side }: { title: string; side: ComparisonSide }
       gap="sm"
       style={{ flexGrow: 1, flexBasis, padding: SPACING.md, borderRadius: RADII.tile }}
     >
-      <Text variant="caption" weight="semibold" color="chart">
+      <Text variant="caption" weight="semibold" color="chart" style={{ fontSize: 12 }}>
         {title}
       </Text>
       {stats.map(({ label, value, caption }) => (

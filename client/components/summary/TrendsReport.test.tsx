@@ -2,7 +2,8 @@ import { fireEvent, render, screen, within } from '@testing-library/react-native
 
 import type { Diary } from '@/lib/summary/healthSummary';
 import { createDays, createPeriodDays } from '@/testing/cycleDays';
-import { createRecord, createTreatment } from '@/testing/fixtures/record';
+import { createRecord } from '@/testing/fixtures/record';
+import { createTreatment } from '@/testing/fixtures/tracking';
 import { pressButton } from '@/testing/renderApp';
 
 import { TrendsReport } from './TrendsReport';
@@ -48,7 +49,7 @@ describe('figures', () => {
       cycleDays: [...createDays('2027-03-10', 2, { pain: 7 }), { date: TODAY, pain: 6 }],
     });
 
-    expect(screen.root).toHaveTextContent(/6\.7Average pain3 logged days2Days at 7 or more/);
+    expect(screen.root).toHaveTextContent(/6\.7Average pain3 logged days2Days with pain 7–10/);
   });
 });
 

@@ -1,5 +1,4 @@
 import { EmptyChartCard } from '@/components/charts/EmptyChartCard';
-import { SectionTitle } from '@/components/Heading';
 import { Column } from '@/components/Layout';
 import { StatTiles } from '@/components/StatTiles';
 import { listTrendStats } from '@/lib/summary/figureText';
@@ -11,6 +10,7 @@ import { ExpandableList } from './ExpandableList';
 import { HeatMapCard } from './HeatMapCard';
 import { PainCard } from './PainCard';
 import { PainLocationCard } from './PainLocationCard';
+import { ReportSection } from './ReportSection';
 import { SymptomFrequencyCard } from './SymptomFrequencyCard';
 import { SymptomShareCard } from './SymptomShareCard';
 import { TreatmentInsightCard } from './TreatmentInsightCard';
@@ -35,17 +35,22 @@ export function DiaryReport({ summary }: { summary: DiarySummary }) {
       <PainCard trends={trends} />
       <SymptomFrequencyCard trends={trends} />
       <PainLocationCard trends={trends} />
-      <SectionTitle title="Across cycles" />
-      <CycleInsights summary={summary} />
-      {treatmentInsights.length > 0 && <SectionTitle title="Around treatments" />}
-      <ExpandableList
-        name="Around treatments"
-        items={treatmentInsights}
-        initialCount={3}
-        renderItem={(insight) => (
-          <TreatmentInsightCard key={insight.treatment.id} insight={insight} />
-        )}
-      />
+      <ReportSection title="Across cycles">
+        <CycleInsights summary={summary} />
+      </ReportSection>
+      {treatmentInsights.length > 0 && (
+        <ReportSection title="Around treatments">
+          {' '}
+          <ExpandableList
+            name="Around treatments"
+            items={treatmentInsights}
+            initialCount={3}
+            renderItem={(insight) => (
+              <TreatmentInsightCard key={insight.treatment.id} insight={insight} />
+            )}
+          />
+        </ReportSection>
+      )}
     </Column>
   );
 }
@@ -56,7 +61,7 @@ function CycleInsights({ summary: { cycles, heatMap, trends } }: { summary: Diar
       <EmptyChartCard
         title="No periods logged"
         icon="refresh-cw"
-        message="Pain, symptoms and treatments are followed without them. If a period is logged, patterns by cycle day appear here."
+        message="Pain, symptom and treatment figures work without periods. If a period is logged, patterns by cycle day appear here."
       />
     );
   }

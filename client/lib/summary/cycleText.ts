@@ -16,10 +16,11 @@ export function formatLengthRange({
 }
 
 /** Without a typical length (one cycle, or cycles out of range), the first figure is the range. */
-export function listCycleStats({ typical, recent, cycleCount }: CycleSummary): Stat[] {
+export function listCycleStats({ typical, recent, cycleCount, history }: CycleSummary): Stat[] {
   const getCaption = (count: number | undefined) =>
     count ? `From ${formatCount(count, 'cycle')}` : 'Needs 2 periods';
   const range = recent ? formatLengthRange(recent) : NO_VALUE;
+  const firstDate = history.at(-1)?.startDate;
   return [
     {
       label: 'Days per cycle',
@@ -34,7 +35,9 @@ export function listCycleStats({ typical, recent, cycleCount }: CycleSummary): S
     {
       label: cycleCount === 1 ? 'Cycle recorded' : 'Cycles recorded',
       value: String(cycleCount),
-      caption: recent ? `Lately ${range} days` : 'None yet',
+      caption: firstDate
+        ? `Since ${formatDate(firstDate, 'shortMonth')} ${firstDate.slice(0, 'YYYY'.length)}`
+        : 'None yet',
     },
   ];
 }

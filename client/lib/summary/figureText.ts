@@ -50,7 +50,7 @@ export function listTrendStats(trends: Trends): Stat[] {
         ]
       : [
           createStat('Average pain', trends.otherPain, formatAverage),
-          createStat(`Days at ${MIN_SEVERE_PAIN} or more`, trends.severeDays),
+          createStat(`Days with pain ${MIN_SEVERE_PAIN}–${MAX_PAIN}`, trends.severeDays),
         ];
   return [...painStats, createStat('Days of plans missed', trends.missedDays)];
 }

@@ -1,6 +1,7 @@
 import { createPeriodDays } from '@/testing/cycleDays';
-import { createRecord, createTreatment } from '@/testing/fixtures/record';
+import { createRecord } from '@/testing/fixtures/record';
 import { createResult } from '@/testing/fixtures/screening';
+import { createTreatment } from '@/testing/fixtures/tracking';
 
 import { buildHealthSummary } from './healthSummary';
 

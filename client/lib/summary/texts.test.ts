@@ -5,7 +5,7 @@ import { calculateTreatmentInsight } from '@/lib/trends/treatments';
 import { calculateTrends } from '@/lib/trends/trends';
 import { createDays, createPeriodDays } from '@/testing/cycleDays';
 import { createAppointment } from '@/testing/fixtures/care';
-import { createTreatment } from '@/testing/fixtures/record';
+import { createTreatment } from '@/testing/fixtures/tracking';
 
 import { listCycleStats } from './cycleText';
 import { describePainSeries } from './figureText';

@@ -6,8 +6,8 @@ import { createDays } from '@/testing/cycleDays';
 import { createProblem, neverRespond, type Routes } from '@/testing/fakeServer';
 import { SUBSCRIPTIONS } from '@/testing/fixtures/account';
 import { createAppointment, createExam, createReferral } from '@/testing/fixtures/care';
-import { createTreatment } from '@/testing/fixtures/record';
 import { createResult } from '@/testing/fixtures/screening';
+import { createTreatment } from '@/testing/fixtures/tracking';
 import { pressButton, pressControl, renderApp, setOnline } from '@/testing/renderApp';
 
 const attachment = { fileName: 'scan.pdf', mediaType: 'application/pdf', sizeBytes: 2048 };

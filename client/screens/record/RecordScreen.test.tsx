@@ -5,8 +5,8 @@ import { createPeriodDays } from '@/testing/cycleDays';
 import { createProblem, neverRespond } from '@/testing/fakeServer';
 import { SUBSCRIPTIONS } from '@/testing/fixtures/account';
 import { createAppointment, createExam } from '@/testing/fixtures/care';
-import { createTreatment } from '@/testing/fixtures/record';
 import { createResult } from '@/testing/fixtures/screening';
+import { createTreatment } from '@/testing/fixtures/tracking';
 import { pressButton, renderApp, setOnline } from '@/testing/renderApp';
 
 const results = [createResult()];
