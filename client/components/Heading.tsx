@@ -20,7 +20,7 @@ export function ScreenTitle({
   isOnHero,
 }: HeadingProps & { caption?: string }) {
   return (
-    <Row wrap gap="sm" style={{ minHeight: TOUCH_TARGET }}>
+    <Row wrap gap="sm" style={{ minHeight: TOUCH_TARGET, alignContent: 'center' }}>
       <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 }}>
         {caption ? (
           <Text variant="caption" color={isOnHero ? 'onHeroSecondary' : 'textSecondary'}>

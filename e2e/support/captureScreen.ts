@@ -25,8 +25,9 @@ export async function captureScreen(landmark: Locator, name: string) {
 
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
+    // A component that mounts on resize in the same frame suppresses the media query's change event.
+    await waitForLayout();
     if (test.info().project.name === 'accessibility') {
-      await waitForLayout();
       const { violations } = await new AxeBuilder({ page })
         .withTags(WCAG_TAGS)
         .setLegacyMode()
