@@ -3,7 +3,6 @@ import { type QueryClient, useMutation, useQuery } from '@tanstack/react-query';
 import type { Appointment, ConsultationNoteInput, OutcomeInput } from '@/services/api/generated';
 
 import { APPOINTMENTS_QUERY_KEY } from './useAppointments';
-import { SUMMARY_QUERY_KEY } from './usePatients';
 import { SCHEDULE_QUERY_KEY } from './useSchedule';
 import { useAccount } from './useSession';
 
@@ -21,6 +20,8 @@ export function useConsultationQuery(id: string) {
         .flatMap(([, appointments = []]) => appointments)
         .find((appointment) => appointment.id === id),
     initialDataUpdatedAt: 0,
+    // It includes the patient's latest result, which must not outlive the midwife's access.
+    gcTime: 0,
   });
 }
 
@@ -47,13 +48,8 @@ export function useSaveNoteMutation(id: string) {
 
 /** Writes `saved` into the cache, so that a failed refetch cannot hide the change. */
 function cacheConsultation(queryClient: QueryClient, saved: Appointment): void {
-  queryClient.setQueryData([...CONSULTATION_QUERY_KEY, saved.id], saved);
+  queryClient.setQueriesData({ queryKey: [...CONSULTATION_QUERY_KEY, saved.id] }, saved);
   queryClient.setQueriesData<Appointment[]>({ queryKey: SCHEDULE_QUERY_KEY }, (appointments) =>
     appointments?.map((appointment) => (appointment.id === saved.id ? saved : appointment)),
   );
-  // Refetched only when it is next opened, because each fetch is logged.
-  void queryClient.invalidateQueries({
-    queryKey: [...SUMMARY_QUERY_KEY, saved.patientId],
-    refetchType: 'none',
-  });
 }

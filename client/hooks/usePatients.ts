@@ -9,8 +9,7 @@ import { useAccount } from './useSession';
 
 // Access follows from appointments, so whatever outdates them also outdates this list.
 const PATIENTS_QUERY_KEY = [...APPOINTMENTS_QUERY_KEY, 'patients'];
-export const SUMMARY_QUERY_KEY = ['patientSummary'];
-const SUMMARY_LIFETIME_MS = 5 * 60_000;
+const SUMMARY_QUERY_KEY = ['patientSummary'];
 
 /** The patients whose summary the midwife may read. */
 export function usePatientsQuery() {
@@ -23,7 +22,7 @@ export function usePatientsQuery() {
 
 /**
  * The data is null without access. The server logs each fetch for the patient to see, so a loaded
- * summary is not refetched on events, foreground or reconnect.
+ * summary is not refetched on events, foreground or reconnect. It leaves the cache with its screen.
  */
 export function usePatientSummaryQuery(patientId: string) {
   const { api } = useAccount();
@@ -38,10 +37,8 @@ export function usePatientSummaryQuery(patientId: string) {
         throw error;
       }
     },
-    gcTime: SUMMARY_LIFETIME_MS,
-    staleTime: ({ state }) => (state.data ? SUMMARY_LIFETIME_MS : 0),
-    refetchOnWindowFocus: false,
-    refetchOnReconnect: ({ state }) => !state.data,
+    gcTime: 0,
+    staleTime: Infinity,
   });
 }
 
