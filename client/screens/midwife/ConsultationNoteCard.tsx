@@ -7,7 +7,7 @@ import { EXAM_TYPE_ICONS, EXAM_TYPE_LABELS } from '@/constants/care';
 import type { Appointment } from '@/services/api/generated';
 
 /** The saved note, referral and follow-up plan. */
-export function NoteCard({ appointment }: { appointment: Appointment }) {
+export function ConsultationNoteCard({ appointment }: { appointment: Appointment }) {
   const { note, referral, plannedExamTypes, needsNoImaging } = appointment;
   return (
     <Card>

@@ -117,7 +117,7 @@ function NoteEditor({ appointment }: { appointment: Appointment }) {
       />
 
       <SectionTitle title="Follow-up plan" action={<Tag label="Optional" />} />
-      <Field label="Exams to plan" hint="They are added to the patient's exams with your referral.">
+      <Field label="Exams to plan" hint="Added to the patient's exams, with your referral.">
         <Row wrap gap="sm">
           {ExamTypeSchema.enum.map((examType) => (
             <Chip

@@ -14,6 +14,7 @@ import { BAND_LABELS, RESULT_NAMES } from '@/constants/screening';
 import { useCurrentMinute, useHasPassed } from '@/hooks/useClock';
 import { useConsultationQuery } from '@/hooks/useConsultation';
 import { useWaitingAppointmentIds } from '@/hooks/useWaitingPatients';
+import { formatAddress } from '@/lib/booking/centres';
 import { formatStartDay, formatTimeRange } from '@/lib/booking/formatAppointment';
 import { canReadSummary } from '@/lib/consultation/agenda';
 import type { ScreenProps } from '@/navigation/types';
@@ -21,7 +22,7 @@ import type { Appointment, ResultSummary } from '@/services/api/generated';
 
 import { getStatusTag } from './appointmentTexts';
 import { CancelAppointmentButton, ConsultationActions } from './ConsultationActions';
-import { NoteCard } from './NoteCard';
+import { ConsultationNoteCard } from './ConsultationNoteCard';
 import { OfflineBanner } from './OfflineBanner';
 import { PatientHeader } from './PatientHeader';
 
@@ -81,7 +82,7 @@ function ConsultationDetails({ appointment }: { appointment: Appointment }) {
         <ListRow
           icon={MODE_ICONS[mode]}
           title={centre?.name ?? 'Video consultation'}
-          subtitle={centre && `${centre.address}, ${centre.city}`}
+          subtitle={centre && formatAddress(centre)}
         />
         {canReadSummary(appointment) && (
           <ListRow
@@ -100,7 +101,7 @@ function ConsultationDetails({ appointment }: { appointment: Appointment }) {
           />
         )}
       </ListCard>
-      {note ? <NoteCard appointment={appointment} /> : null}
+      {note ? <ConsultationNoteCard appointment={appointment} /> : null}
       {patient?.latestResult && <Disclaimer />}
       {isBooked && <CancelAppointmentButton appointmentId={id} />}
     </>

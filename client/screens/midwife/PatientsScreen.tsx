@@ -10,10 +10,12 @@ import { ListRow } from '@/components/ListRow';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { ListScreen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
+import { useToday } from '@/hooks/useClock';
 import { usePatientsQuery } from '@/hooks/usePatients';
-import { formatDate } from '@/lib/date/formatDate';
+import { formatRelativeDay } from '@/lib/booking/formatAppointment';
+import { toCalendarDate } from '@/lib/date/calendarDate';
 import { matchesSearch } from '@/lib/text/matchesSearch';
-import type { PatientListItem } from '@/services/api/generated';
+import type { CalendarDate, PatientListItem } from '@/services/api/generated';
 
 import { getPatientName, getResultTag } from './appointmentTexts';
 import { OfflineBanner } from './OfflineBanner';
@@ -83,13 +85,14 @@ export function PatientsScreen() {
 
 function PatientCard({ item }: { item: PatientListItem }) {
   const navigation = useNavigation();
+  const today = useToday();
   const { patient } = item;
   return (
     <ListCard>
       <ListRow
         leading={<Avatar name={patient.displayName} />}
         title={getPatientName(patient)}
-        subtitle={formatAppointmentDate(item)}
+        subtitle={formatAppointmentDate(item, today)}
         tag={getResultTag(patient)}
         trailing={false}
         onPress={() => navigation.navigate('PatientSummary', { patientId: patient.id })}
@@ -98,8 +101,9 @@ function PatientCard({ item }: { item: PatientListItem }) {
   );
 }
 
-function formatAppointmentDate(item: PatientListItem): string | undefined {
-  const { nextAppointmentAt, lastAppointmentAt } = item;
-  if (nextAppointmentAt) return `Next: ${formatDate(nextAppointmentAt, 'dayShortMonth')}`;
-  return lastAppointmentAt && `Latest: ${formatDate(lastAppointmentAt, 'short')}`;
+function formatAppointmentDate(item: PatientListItem, today: CalendarDate): string | undefined {
+  const startsAt = item.nextAppointmentAt ?? item.lastAppointmentAt;
+  if (!startsAt) return undefined;
+  const dayText = formatRelativeDay(toCalendarDate(new Date(startsAt)), today);
+  return `${item.nextAppointmentAt ? 'Next' : 'Last'}: ${dayText}`;
 }

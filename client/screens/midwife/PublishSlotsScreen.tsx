@@ -84,7 +84,7 @@ export function PublishSlotsScreen({ navigation, route }: ScreenProps<'PublishSl
       footer={
         <>
           <ErrorBanner error={publishSlots.error} />
-          {disabledReason ? (
+          {disabledReason && !publishSlots.isPending && !publishSlots.isSuccess ? (
             <Text variant="caption" color="textSecondary" align="center">
               {disabledReason}
             </Text>

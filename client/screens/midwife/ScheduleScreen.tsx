@@ -86,7 +86,7 @@ export function ScheduleScreen({ navigation, route }: ScheduleScreenProps) {
               <Text role="heading" variant="overline" color="textSecondary">
                 {formatDate(selectedDate, 'weekdayDayMonth')}
               </Text>
-              {selectedDay && (
+              {selectedDay && selectedDay.entries.length > 0 && (
                 <Text variant="caption" color="textSecondary">
                   {formatCounts(selectedDay)}
                 </Text>
@@ -116,7 +116,7 @@ export function ScheduleScreen({ navigation, route }: ScheduleScreenProps) {
             <EmptyState
               illustration="calendar"
               title="Nothing on this day"
-              message="Publish slots so that patients can book you."
+              message="Publish slots for patients to book."
             />
           )}
         </QueryBoundary>

@@ -8,9 +8,8 @@ import type { Appointment, Patient, QuestionnaireKind } from '@/services/api/gen
 
 const RESULT_PREFIXES: Record<QuestionnaireKind, string> = { risk: 'Risk', wellness: 'Wellness' };
 
-/** A display name is optional at sign-up. */
 export function getPatientName(patient: Patient | undefined): string {
-  return patient?.displayName || 'Unnamed patient';
+  return patient?.displayName ?? 'Patient';
 }
 
 /** "Maya, 30", with the age that she reaches in the year of `now`. */
