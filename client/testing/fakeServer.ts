@@ -26,8 +26,15 @@ class FakeProblem {
 
 export const createProblem = (status: number, code: ErrorCode) => new FakeProblem(status, code);
 
-/** A handler that keeps its request loading. */
-export const neverRespond = () => new Promise(() => undefined);
+const pendingResolvers: ((problem: FakeProblem) => void)[] = [];
+
+/** A handler that keeps its request loading until the test has ended. */
+export const neverRespond = () => new Promise((resolve) => pendingResolvers.push(resolve));
+
+// TanStack Query polls a pending mutation for garbage collection, which keeps Jest from exiting.
+afterEach(() => {
+  for (const resolve of pendingResolvers.splice(0)) resolve(createProblem(500, 'internal_error'));
+});
 
 /** An axios adapter over `routes`, which a test may change while the app runs. */
 export function createFakeServer(routes: Routes) {
