@@ -38,7 +38,7 @@ export function ScreenTitle({
 
 export function SectionTitle({ title, action, isOnHero }: HeadingProps) {
   return (
-    <Row wrap gap="sm" justify="space-between" style={{ minHeight: 40 }}>
+    <Row wrap gap="sm" justify="space-between" style={{ minHeight: 40, alignContent: 'center' }}>
       <Text
         role="heading"
         variant="heading"

@@ -25,7 +25,7 @@ export function createQueryClient(): QueryClient {
         staleTime: 30_000,
         gcTime: Infinity,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: 250 },
     },
   });
 }
