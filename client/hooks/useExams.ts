@@ -81,11 +81,16 @@ export function useOpenAttachmentMutation() {
   const { files } = useServices();
   return useMutation({
     async mutationFn({ examId, attachment }: { examId: string; attachment: Attachment }) {
-      const { data } = await api.getExamAttachment({
-        path: { id: examId },
-        responseType: 'arraybuffer',
-        timeout: TRANSFER_TIMEOUT_MS,
-      });
+      const { data } = await api
+        .getExamAttachment({
+          path: { id: examId },
+          responseType: 'arraybuffer',
+          timeout: TRANSFER_TIMEOUT_MS,
+        })
+        .catch((error: AppError) => {
+          // With this responseType a problem body is not parsed, so only its status is known.
+          throw error.status === 404 ? new AppError('not_found', { status: 404 }) : error;
+        });
       // The generated type is Blob whatever the responseType.
       const bytes = new Uint8Array(data as unknown as ArrayBuffer);
       const { fileName, mediaType } = attachment;

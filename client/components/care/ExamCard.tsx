@@ -20,7 +20,8 @@ interface ExamCardProps {
 }
 
 export function ExamCard({ exam, onPress, children }: ExamCardProps) {
-  const dateText = exam.date ? formatDate(exam.date, 'short') : 'No date yet';
+  const missingDateText = exam.status === 'planned' ? 'No date yet' : 'No date';
+  const dateText = exam.date ? formatDate(exam.date, 'short') : missingDateText;
   const card = (
     <Card>
       <ListRow

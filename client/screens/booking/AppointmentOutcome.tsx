@@ -6,14 +6,23 @@ import { ReferralCard } from '@/components/care/ReferralCard';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { EXAM_TYPE_LABELS } from '@/constants/care';
+import { useHasPassed } from '@/hooks/useClock';
 import type { Appointment } from '@/services/api/generated';
 
-/** What the midwife recorded. Renders nothing until she has. */
+/** What the midwife recorded. Renders nothing for an upcoming appointment. */
 export function AppointmentOutcome({ appointment }: { appointment: Appointment }) {
   const { status, cancelledBy, note, referral, plannedExamTypes, needsNoImaging } = appointment;
   const navigation = useNavigation();
+  const hasEnded = useHasPassed(appointment.joinClosesAt);
   return (
     <>
+      {status === 'booked' && hasEnded && (
+        <Banner
+          tone="neutral"
+          icon="clock"
+          message="This time has passed. Your midwife has not updated the appointment yet."
+        />
+      )}
       {cancelledBy === 'midwife' && (
         <Banner
           icon="alert-circle"

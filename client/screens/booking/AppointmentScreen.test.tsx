@@ -113,6 +113,12 @@ test.each<[string, Partial<Appointment>]>([
   expect(await findButton('Book a new time')).toBeEnabled();
 });
 
+test('a past appointment without an outcome says so', async () => {
+  await renderAppointment({ startsAt: '2027-01-19T10:00:00Z' });
+
+  expect(await screen.findByText(/has not updated the appointment yet/)).toBeVisible();
+});
+
 test('an unknown appointment is not found', async () => {
   await renderApp({ route: ['Appointment', { appointmentId: 'unknown' }] });
 

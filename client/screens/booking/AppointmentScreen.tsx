@@ -50,7 +50,7 @@ function AppointmentDetail({ appointment, onRefresh }: AppointmentDetailProps) {
   const { canJoin, instruction } = useAttendance(appointment);
   const hasStarted = useHasPassed(appointment.startsAt);
   const isBooked = status === 'booked';
-  const changeActions = isBooked && <ChangeActions appointment={appointment} />;
+  const changeActions = isBooked && !hasStarted && <ChangeActions appointment={appointment} />;
 
   function renderFooter() {
     if (status === 'completed') return undefined;

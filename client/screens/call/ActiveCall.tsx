@@ -53,7 +53,11 @@ export function ActiveCall({ state, remoteName }: ActiveCallProps) {
           <View
             style={[
               styles.preview,
-              { width: isCompact ? 80 : 108, backgroundColor: colors.heroMuted },
+              {
+                width: isCompact ? 80 : 108,
+                backgroundColor: colors.heroMuted,
+                borderColor: colors.onHeroSecondary,
+              },
             ]}
           >
             {state?.localStream && (
@@ -134,6 +138,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   overlay: { flex: 1, gap: SPACING.md, padding: SCREEN_PADDING },
   nameCard: { gap: 0, maxWidth: '100%', paddingVertical: SPACING.sm, borderRadius: RADII.option },
-  preview: { aspectRatio: 3 / 4, borderRadius: RADII.option, overflow: 'hidden' },
+  preview: { aspectRatio: 3 / 4, borderRadius: RADII.option, borderWidth: 2, overflow: 'hidden' },
   avatarRing: { borderRadius: RADII.pill },
 });

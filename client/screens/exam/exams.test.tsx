@@ -209,6 +209,15 @@ describe('the report', () => {
     );
   });
 
+  test('is no longer available once another device has removed it', async () => {
+    const { server } = await renderExams('Exam', createExam({ attachment }));
+    server.routes['GET /exams/:id/attachment'] = createProblem(404, 'not_found');
+
+    await pressButton('Open report');
+
+    expect(await screen.findByText('This is no longer available.')).toBeVisible();
+  });
+
   test('can be removed', async () => {
     await renderExams('Exam', createExam({ attachment }));
 
