@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"net"
 	"net/http"
 	"strings"
 
@@ -55,6 +56,16 @@ func readToken(request *http.Request) string {
 // getPrincipal returns the caller of an operation whose x-access is not public.
 func getPrincipal(ctx context.Context) auth.Principal {
 	return getGinContext(ctx).MustGet(principalKey).(auth.Principal)
+}
+
+// getClientNetwork returns the subject of a limit per IP address: an IPv4 address, or the /64 of
+// an IPv6 address, since one device can use every address in its /64.
+func getClientNetwork(ctx context.Context) string {
+	address := net.ParseIP(getGinContext(ctx).ClientIP())
+	if address.To4() == nil {
+		address = address.Mask(net.CIDRMask(64, 128))
+	}
+	return address.String()
 }
 
 func getGinContext(ctx context.Context) *gin.Context {

@@ -7,12 +7,12 @@ import (
 )
 
 func (h *Handlers) CreateAppleNonce(ctx context.Context, _ openapi.CreateAppleNonceRequestObject) (openapi.CreateAppleNonceResponseObject, error) {
-	nonce, err := h.AppleAuth.CreateNonce(ctx, getGinContext(ctx).ClientIP())
+	nonce, err := h.AppleAuth.CreateNonce(ctx, getClientNetwork(ctx))
 	return openapi.CreateAppleNonce200JSONResponse{Nonce: nonce}, err
 }
 
 func (h *Handlers) SignInWithApple(ctx context.Context, request openapi.SignInWithAppleRequestObject) (openapi.SignInWithAppleResponseObject, error) {
-	credentials, err := h.AppleAuth.SignIn(ctx, *request.Body, getGinContext(ctx).ClientIP())
+	credentials, err := h.AppleAuth.SignIn(ctx, *request.Body, getClientNetwork(ctx))
 	if err != nil {
 		return nil, err
 	}

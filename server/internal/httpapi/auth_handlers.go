@@ -7,11 +7,11 @@ import (
 )
 
 func (h *Handlers) RequestSignInCode(ctx context.Context, request openapi.RequestSignInCodeRequestObject) (openapi.RequestSignInCodeResponseObject, error) {
-	return openapi.RequestSignInCode204Response{}, h.Auth.SendCode(ctx, request.Body.Email, getGinContext(ctx).ClientIP())
+	return openapi.RequestSignInCode204Response{}, h.Auth.SendCode(ctx, request.Body.Email, getClientNetwork(ctx))
 }
 
 func (h *Handlers) VerifySignInCode(ctx context.Context, request openapi.VerifySignInCodeRequestObject) (openapi.VerifySignInCodeResponseObject, error) {
-	credentials, err := h.Auth.VerifyCode(ctx, *request.Body, getGinContext(ctx).ClientIP())
+	credentials, err := h.Auth.VerifyCode(ctx, *request.Body, getClientNetwork(ctx))
 	if err != nil {
 		return nil, err
 	}

@@ -24,6 +24,11 @@ type Limit struct {
 	Window   time.Duration
 }
 
+func (l Limit) hashKey() []byte {
+	keyHash := sha256.Sum256([]byte(l.Name + ":" + l.Subject))
+	return keyHash[:]
+}
+
 // Limiter enforces limits.
 type Limiter struct {
 	Pool  *pgxpool.Pool
@@ -35,25 +40,47 @@ type Limiter struct {
 // CountRequest counts one request against every limit, or against none if any is exhausted.
 func (l *Limiter) CountRequest(ctx context.Context, limits ...Limit) error {
 	now := l.Clock.Now()
+	if err := l.checkLimits(ctx, limits, now); err != nil {
+		return err
+	}
 	return pgx.BeginFunc(ctx, l.Pool, func(tx pgx.Tx) error {
 		for _, limit := range limits {
-			keyHash := sha256.Sum256([]byte(limit.Name + ":" + limit.Subject))
 			tag, err := tx.Exec(ctx, `
 				INSERT INTO rate_limits AS r (key_hash, request_count, window_ends_at) VALUES ($1, 1, $3)
 				ON CONFLICT (key_hash) DO UPDATE SET
 					request_count = CASE WHEN r.window_ends_at <= $2 THEN 1 ELSE r.request_count + 1 END,
 					window_ends_at = CASE WHEN r.window_ends_at <= $2 THEN $3 ELSE r.window_ends_at END
 				WHERE r.window_ends_at <= $2 OR r.request_count < $4`,
-				keyHash[:], now, now.Add(limit.Window), limit.MaxCount*l.Multiplier)
+				limit.hashKey(), now, now.Add(limit.Window), limit.MaxCount*l.Multiplier)
 			if err != nil {
 				return fmt.Errorf("count request against limit %s: %w", limit.Name, err)
 			}
 			if tag.RowsAffected() == 0 {
-				return problem.New(openapi.ErrorCodeRateLimited, "limit %s is exhausted", limit.Name)
+				return newExhaustedError(limit)
 			}
 		}
 		return nil
 	})
+}
+
+// checkLimits takes no lock, so that a flood of refused requests does not fill the pool with
+// transactions that wait for one row.
+func (l *Limiter) checkLimits(ctx context.Context, limits []Limit, now time.Time) error {
+	for _, limit := range limits {
+		tag, err := l.Pool.Exec(ctx, `SELECT FROM rate_limits WHERE key_hash = $1 AND window_ends_at > $2 AND request_count >= $3`,
+			limit.hashKey(), now, limit.MaxCount*l.Multiplier)
+		if err != nil {
+			return fmt.Errorf("check limit %s: %w", limit.Name, err)
+		}
+		if tag.RowsAffected() > 0 {
+			return newExhaustedError(limit)
+		}
+	}
+	return nil
+}
+
+func newExhaustedError(limit Limit) error {
+	return problem.New(openapi.ErrorCodeRateLimited, "limit %s is exhausted", limit.Name)
 }
 
 // ListJobs returns the limiter's periodic work.
