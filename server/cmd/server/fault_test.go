@@ -44,7 +44,8 @@ func startCluster(t *testing.T) cluster {
 	t.Helper()
 	healthy := apitest.NewServer(t)
 	healthy.SetClock(time.Now())
-	return cluster{healthy: healthy, process: apitest.StartProcess(t, healthy.DatabaseURL, "PGAPPNAME=process")}
+	process := apitest.StartProcess(t, healthy.DatabaseURL, "PGAPPNAME=process", "DATABASE_POOL_SIZE="+strconv.Itoa(apitest.PoolSize))
+	return cluster{healthy: healthy, process: process}
 }
 
 func (c cluster) killProcess(t *testing.T) {

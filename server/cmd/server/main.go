@@ -48,7 +48,7 @@ func run(logger *slog.Logger) error {
 	if err != nil {
 		return err
 	}
-	pool, err := postgres.OpenPool(ctx, settings.DatabaseURL)
+	pool, err := postgres.OpenPool(ctx, settings.DatabaseURL, settings.DatabasePoolSize)
 	if err != nil {
 		return err
 	}

@@ -26,6 +26,9 @@ import (
 // SessionSecret signs the tokens of every test server, in or out of process.
 const SessionSecret = "test-session-secret-of-32-bytes-"
 
+// PoolSize keeps parallel tests within PostgreSQL's default of 100 connections.
+const PoolSize = 4
+
 // StartTime is where every server's clock starts.
 var StartTime = time.Date(2027, time.January, 9, 12, 0, 0, 0, time.UTC)
 
@@ -61,7 +64,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 // StartReplica starts another replica with the same database, clock and fakes.
 func (s *Server) StartReplica(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	pool, err := postgres.OpenPool(t.Context(), s.DatabaseURL)
+	pool, err := postgres.OpenPool(t.Context(), s.DatabaseURL, PoolSize)
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 

@@ -38,14 +38,21 @@ func (s *Service) ListSlots(ctx context.Context, userID uuid.UUID, role openapi.
 	if role == openapi.RoleMidwife {
 		condition, arguments = `s.midwife_id = $7`, append(arguments, userID)
 	}
-	slots, err := postgres.QueryAll[openapi.Slot](ctx, s.Pool, selectSlots+`
+	rows, err := s.Pool.Query(ctx, selectSlots+`
 		WHERE `+condition+` AND s.starts_at >= $2 AND s.starts_at < coalesce($3, timestamptz 'infinity')
 			AND ($4::text IS NULL OR s.mode = $4) AND ($5::uuid IS NULL OR s.centre_id = $5)
 		ORDER BY s.starts_at, s.id LIMIT $6`, arguments...)
 	if err != nil {
 		return nil, fmt.Errorf("list slots for user %s: %w", userID, err)
 	}
-	return slots, nil
+	return pgx.CollectRows(rows, scanSlot)
+}
+
+// scanSlot scans a row of selectSlots into basic types, which pgx fills without reflection.
+func scanSlot(row pgx.CollectableRow) (slot openapi.Slot, err error) {
+	err = row.Scan((*[16]byte)(&slot.ID), (*[16]byte)(&slot.MidwifeID), &slot.MidwifeName, (*string)(&slot.Mode),
+		&slot.CentreID, &slot.StartsAt, &slot.DurationMin, (*string)(&slot.Status))
+	return slot, err
 }
 
 // CreateSlots publishes all of inputs or none. A slot that is already stored is returned unchanged.

@@ -26,15 +26,16 @@ var optionalGroups = [][]string{
 
 // Config is described variable by variable in docs/deployment.md.
 type Config struct {
-	DatabaseURL    string      `env:"DATABASE_URL,notEmpty"`
-	HTTPAddress    string      `env:"HTTP_ADDRESS" envDefault:":8080"`
-	SessionSecret  string      `env:"SESSION_SECRET,notEmpty"`
-	TrustedProxies []string    `env:"TRUSTED_PROXIES"`
-	SMTP           SMTP        `envPrefix:"SMTP_"`
-	AppleSignIn    AppleSignIn `envPrefix:"APPLE_SIGN_IN_"`
-	AppStore       AppStore    `envPrefix:"APP_STORE_"`
-	GooglePlay     GooglePlay  `envPrefix:"GOOGLE_PLAY_"`
-	TURN           TURN        `envPrefix:"TURN_"`
+	DatabaseURL      string      `env:"DATABASE_URL,notEmpty"`
+	DatabasePoolSize int32       `env:"DATABASE_POOL_SIZE" envDefault:"20"`
+	HTTPAddress      string      `env:"HTTP_ADDRESS" envDefault:":8080"`
+	SessionSecret    string      `env:"SESSION_SECRET,notEmpty"`
+	TrustedProxies   []string    `env:"TRUSTED_PROXIES"`
+	SMTP             SMTP        `envPrefix:"SMTP_"`
+	AppleSignIn      AppleSignIn `envPrefix:"APPLE_SIGN_IN_"`
+	AppStore         AppStore    `envPrefix:"APP_STORE_"`
+	GooglePlay       GooglePlay  `envPrefix:"GOOGLE_PLAY_"`
+	TURN             TURN        `envPrefix:"TURN_"`
 }
 
 // SMTP locates the mail relay.

@@ -14,7 +14,7 @@ import (
 // disconnectDatabase uses a second database, because a database cannot disallow its own connections.
 func disconnectDatabase(t *testing.T, server *apitest.Server) {
 	t.Helper()
-	pool, err := postgres.OpenPool(t.Context(), apitest.CreateEmptyDatabase(t))
+	pool, err := postgres.OpenPool(t.Context(), apitest.CreateEmptyDatabase(t), apitest.PoolSize)
 	require.NoError(t, err)
 	defer pool.Close()
 	_, err = pool.Exec(t.Context(), "ALTER DATABASE "+server.Pool.Config().ConnConfig.Database+" ALLOW_CONNECTIONS false")

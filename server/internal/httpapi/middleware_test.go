@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"avens/server/internal/apitest"
 	"avens/server/internal/openapi"
@@ -65,4 +66,19 @@ func TestInternalErrorHidesItsCause(t *testing.T) {
 	response := patient.Get(t, "/submissions")
 
 	assert.JSONEq(t, `{"status": 500, "title": "Internal Server Error", "code": "internal_error", "detail": "the request failed"}`, string(response.Body))
+}
+
+func TestLargeJSONResponseIsCompressed(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.ReleaseQuizzes(t)
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, server.URL+"/quizzes", nil)
+	require.NoError(t, err)
+	request.Header = http.Header{"Authorization": {"Bearer " + server.CreatePatient(t).Token}, "Accept-Encoding": {"gzip"}}
+
+	response, err := http.DefaultClient.Do(request)
+	require.NoError(t, err)
+	defer response.Body.Close()
+
+	assert.Equal(t, "gzip", response.Header.Get("Content-Encoding"))
 }

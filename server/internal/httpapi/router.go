@@ -9,6 +9,8 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jonboulle/clockwork"
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 
 	"avens/server/internal/account"
 	"avens/server/internal/appleauth"
@@ -75,5 +77,11 @@ func NewRouter(handlers *Handlers, clock clockwork.Clock, logger *slog.Logger, t
 	openapi.RegisterHandlersWithOptions(router, strictHandler, openapi.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithRequestError(c, err) },
 	})
-	return router, nil
+
+	// Attachments are already compressed.
+	compressJSON, err := gzhttp.NewWrapper(gzhttp.ContentTypes([]string{"application/json"}), gzhttp.CompressionLevel(gzip.BestSpeed))
+	if err != nil {
+		return nil, fmt.Errorf("configure compression: %w", err)
+	}
+	return compressJSON(router), nil
 }

@@ -36,7 +36,7 @@ func TestMigrationsAreSafeWhenReplicasStartTogether(t *testing.T) {
 func TestUnreachableDatabaseGivesOneLineNamingVariable(t *testing.T) {
 	t.Parallel()
 
-	_, err := postgres.OpenPool(t.Context(), "postgres:///avens?host="+t.TempDir())
+	_, err := postgres.OpenPool(t.Context(), "postgres:///avens?host="+t.TempDir(), apitest.PoolSize)
 
 	require.Error(t, err)
 	assert.Regexp(t, `^[^\n]*DATABASE_URL[^\n]*$`, err.Error())

@@ -10,18 +10,20 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 )
 
 const connectTimeout = 5 * time.Second
 
 // OpenPool connects to databaseURL and checks that the server answers.
-func OpenPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+func OpenPool(ctx context.Context, databaseURL string, poolSize int32) (*pgxpool.Pool, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	config.ConnConfig.ConnectTimeout = connectTimeout
-	config.AfterConnect = scanTimestampsInUTC
+	config.MaxConns = poolSize
+	config.AfterConnect = registerTypes
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
@@ -39,7 +41,9 @@ func DescribeConnectError(err error) error {
 	return fmt.Errorf("cannot reach PostgreSQL at DATABASE_URL: %s", strings.Join(strings.Fields(err.Error()), " "))
 }
 
-func scanTimestampsInUTC(_ context.Context, connection *pgx.Conn) error {
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
+	// Without this, pgx formats each uuid.UUID argument as text and parses it again.
+	pgxuuid.Register(connection.TypeMap())
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

@@ -31,7 +31,7 @@ func (s *Service) GetAdvice(ctx context.Context, userID uuid.UUID) (openapi.Advi
 	if err != nil {
 		return openapi.Advice{}, fmt.Errorf("get latest result of user %s: %w", userID, err)
 	}
-	version, err := loadQuestionnaire(ctx, s.Pool, result.VersionID)
+	version, err := s.loadQuestionnaire(ctx, s.Pool, result.VersionID)
 	if err != nil {
 		return openapi.Advice{}, err
 	}

@@ -40,7 +40,7 @@ func (s *Service) SaveDraft(ctx context.Context, userID, submissionID uuid.UUID,
 
 		// A draft finishes on the version it started on.
 		if current.VersionID != version.ID {
-			if version, err = loadQuestionnaire(ctx, tx, current.VersionID); err != nil {
+			if version, err = s.loadQuestionnaire(ctx, tx, current.VersionID); err != nil {
 				return uuid.Nil, err
 			}
 		}

@@ -23,25 +23,23 @@ func (s *Service) ListSubmissions(ctx context.Context, userID uuid.UUID, status 
 		return nil, fmt.Errorf("list submissions of user %s: %w", userID, err)
 	}
 
-	versions := map[uuid.UUID]questionnaire{}
 	for index, submission := range submissions {
-		if _, isLoaded := versions[submission.VersionID]; !isLoaded {
-			if versions[submission.VersionID], err = loadQuestionnaire(ctx, s.Pool, submission.VersionID); err != nil {
-				return nil, err
-			}
+		version, err := s.loadQuestionnaire(ctx, s.Pool, submission.VersionID)
+		if err != nil {
+			return nil, err
 		}
-		submissions[index] = addVersionDetails(submission, versions[submission.VersionID])
+		submissions[index] = addVersionDetails(submission, version)
 	}
 	return submissions, nil
 }
 
-func getSubmission(ctx context.Context, db postgres.Querier, userID, submissionID uuid.UUID) (openapi.Submission, error) {
+func (s *Service) getSubmission(ctx context.Context, db postgres.Querier, userID, submissionID uuid.UUID) (openapi.Submission, error) {
 	submission, err := postgres.QueryOne[openapi.Submission](ctx, db,
 		`SELECT `+submissionColumns+` FROM submissions WHERE user_id = $1 AND id = $2`, userID, submissionID)
 	if err != nil {
 		return submission, err
 	}
-	version, err := loadQuestionnaire(ctx, db, submission.VersionID)
+	version, err := s.loadQuestionnaire(ctx, db, submission.VersionID)
 	if err != nil {
 		return submission, err
 	}

@@ -55,13 +55,19 @@ func (s *Service) GetQuestionnaire(ctx context.Context, kind openapi.Questionnai
 	return version, nil
 }
 
-func loadQuestionnaire(ctx context.Context, db postgres.Querier, versionID uuid.UUID) (questionnaire, error) {
+// loadQuestionnaire caches each version, which cannot change once published. Callers must not
+// modify the result.
+func (s *Service) loadQuestionnaire(ctx context.Context, db postgres.Querier, versionID uuid.UUID) (questionnaire, error) {
+	if cached, isCached := s.questionnaireByID.Load(versionID); isCached {
+		return cached.(questionnaire), nil
+	}
 	version, err := postgres.QueryOne[questionnaire](ctx, db, `
 		SELECT id, kind, version, questions, band_cuts, max_raw FROM questionnaire_versions
 		WHERE id = $1 AND published`, versionID)
 	if err != nil {
 		return version, fmt.Errorf("load questionnaire version %s: %w", versionID, err)
 	}
+	s.questionnaireByID.Store(versionID, version)
 	return version, nil
 }
 

@@ -2,6 +2,8 @@
 package screening
 
 import (
+	"sync"
+
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jonboulle/clockwork"
 )
@@ -10,4 +12,6 @@ import (
 type Service struct {
 	Pool  *pgxpool.Pool
 	Clock clockwork.Clock
+
+	questionnaireByID sync.Map
 }

@@ -56,7 +56,7 @@ func (s *Service) writeSubmission(
 			return err
 		}
 		if !isSubmitted {
-			version, err := authorizeChange(ctx, tx, userID, change, s.Clock.Now())
+			version, err := s.authorizeChange(ctx, tx, userID, change, s.Clock.Now())
 			if err != nil {
 				return err
 			}
@@ -64,7 +64,7 @@ func (s *Service) writeSubmission(
 				return err
 			}
 		}
-		result, err = getSubmission(ctx, tx, userID, resultID)
+		result, err = s.getSubmission(ctx, tx, userID, resultID)
 		return err
 	})
 	if postgres.ViolatesConstraint(err, "submissions_pkey") {
@@ -94,8 +94,8 @@ func checkSubmitted(ctx context.Context, tx pgx.Tx, userID, submissionID uuid.UU
 }
 
 // authorizeChange returns the change's version if the user may answer it and the answers fit it.
-func authorizeChange(ctx context.Context, tx pgx.Tx, userID uuid.UUID, change openapi.DraftInput, now time.Time) (questionnaire, error) {
-	version, err := loadQuestionnaire(ctx, tx, change.VersionID)
+func (s *Service) authorizeChange(ctx context.Context, tx pgx.Tx, userID uuid.UUID, change openapi.DraftInput, now time.Time) (questionnaire, error) {
+	version, err := s.loadQuestionnaire(ctx, tx, change.VersionID)
 	if err != nil {
 		return version, err
 	}

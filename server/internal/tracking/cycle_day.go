@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 
 	"avens/server/internal/openapi"
 )
@@ -24,22 +25,28 @@ func (s *Service) ListCycleDays(ctx context.Context, userID uuid.UUID, sinceVers
 	return openapi.CycleDayList{CycleDays: days, SyncVersion: syncVersion}, err
 }
 
+// scanCycleDay scans into basic types: pgx fills a named type by reflection, several times more slowly.
 func scanCycleDay(row pgx.CollectableRow) (openapi.CycleDay, error) {
-	var (
-		day                                  openapi.CycleDay
-		flow                                 *openapi.Flow
-		pain                                 *int
-		impact                               *openapi.ActivityImpact
-		note                                 *string
+	var columns struct {
+		date                                 pgtype.Date
+		symptoms, painLocations              []string
+		flow, impact, note                   pgtype.Text
+		pain                                 pgtype.Int4
 		hasFlow, hasPain, hasImpact, hasNote bool
-	)
-	err := row.Scan(&day.Date, &day.Symptoms, &day.PainLocations,
-		&flow, &hasFlow, &pain, &hasPain, &impact, &hasImpact, &note, &hasNote, &day.UpdatedAt)
-	day.Flow = buildField(flow, hasFlow)
-	day.Pain = buildField(pain, hasPain)
-	day.ActivityImpact = buildField(impact, hasImpact)
-	day.Note = buildField(note, hasNote)
-	return day, err
+		updatedAt                            *time.Time
+	}
+	err := row.Scan(&columns.date, &columns.symptoms, &columns.painLocations, &columns.flow, &columns.hasFlow,
+		&columns.pain, &columns.hasPain, &columns.impact, &columns.hasImpact, &columns.note, &columns.hasNote, &columns.updatedAt)
+	return openapi.CycleDay{
+		Date:           columns.date,
+		Symptoms:       convertItems[openapi.Symptom](columns.symptoms),
+		PainLocations:  convertItems[openapi.PainLocation](columns.painLocations),
+		Flow:           buildField(openapi.Flow(columns.flow.String), columns.flow.Valid, columns.hasFlow),
+		Pain:           buildField(int(columns.pain.Int32), columns.pain.Valid, columns.hasPain),
+		ActivityImpact: buildField(openapi.ActivityImpact(columns.impact.String), columns.impact.Valid, columns.hasImpact),
+		Note:           buildField(columns.note.String, columns.note.Valid, columns.hasNote),
+		UpdatedAt:      columns.updatedAt,
+	}, err
 }
 
 // SaveCycleDays applies inputs in order and returns one result for each.

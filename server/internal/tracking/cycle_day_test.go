@@ -195,3 +195,12 @@ func TestInvalidOnlyChangeFailsRequest(t *testing.T) {
 		assert.Equal(t, testCase.expected, patient.PutChanges(t, "/cycle-days", testCase.change).Status, name)
 	}
 }
+
+func TestDayWithoutFieldsHasOnlyItsDate(t *testing.T) {
+	t.Parallel()
+	patient := apitest.NewServer(t).CreateSubscriber(t)
+
+	patient.SaveChanges(t, "/cycle-days", apitest.Change{"date": "2027-01-08"})
+
+	assert.Contains(t, string(patient.Get(t, "/cycle-days").Body), `[{"date":"2027-01-08"}]`)
+}

@@ -31,13 +31,25 @@ func getValue[T any](field nullable.Nullable[T]) *T {
 }
 
 // buildField returns an absent field if it was never written, and null if it was cleared.
-func buildField[T any](value *T, isWritten bool) nullable.Nullable[T] {
+func buildField[T any](value T, isValid, isWritten bool) nullable.Nullable[T] {
 	switch {
 	case !isWritten:
 		return nil
-	case value == nil:
+	case !isValid:
 		return nullable.NewNullNullable[T]()
 	default:
-		return nullable.NewNullableWithValue(*value)
+		return nullable.NewNullableWithValue(value)
 	}
+}
+
+// convertItems returns an absent field for nil texts.
+func convertItems[T ~string](texts []string) *[]T {
+	if texts == nil {
+		return nil
+	}
+	items := make([]T, len(texts))
+	for index, text := range texts {
+		items[index] = T(text)
+	}
+	return &items
 }

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 
 	"avens/server/internal/openapi"
 )
@@ -24,16 +25,16 @@ func (s *Service) ListTreatments(ctx context.Context, userID uuid.UUID, sinceVer
 func scanTreatment(row pgx.CollectableRow) (openapi.Treatment, error) {
 	var (
 		treatment                               openapi.Treatment
-		endDate                                 *openapi.CalendarDate
-		weekday                                 *int
-		reminderTime                            *string
+		endDate                                 pgtype.Date
+		weekday                                 pgtype.Int4
+		reminderTime                            pgtype.Text
 		hasEndDate, hasWeekday, hasReminderTime bool
 	)
 	err := row.Scan(&treatment.ID, &treatment.Name, &treatment.Dose, &treatment.Schedule, &treatment.Active, &treatment.StartDate,
 		&endDate, &hasEndDate, &weekday, &hasWeekday, &reminderTime, &hasReminderTime)
-	treatment.EndDate = buildField(endDate, hasEndDate)
-	treatment.Weekday = buildField(weekday, hasWeekday)
-	treatment.ReminderTime = buildField(reminderTime, hasReminderTime)
+	treatment.EndDate = buildField(endDate, endDate.Valid, hasEndDate)
+	treatment.Weekday = buildField(int(weekday.Int32), weekday.Valid, hasWeekday)
+	treatment.ReminderTime = buildField(reminderTime.String, reminderTime.Valid, hasReminderTime)
 	return treatment, err
 }
 

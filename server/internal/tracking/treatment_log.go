@@ -12,10 +12,16 @@ import (
 
 // ListTreatmentLogs returns the doses changed after sinceVersion, oldest first.
 func (s *Service) ListTreatmentLogs(ctx context.Context, userID uuid.UUID, sinceVersion int64) (openapi.TreatmentLogList, error) {
-	logs, syncVersion, err := listChangedRows(ctx, s.Pool, userID, sinceVersion, pgx.RowToStructByName[openapi.TreatmentLog], `
+	logs, syncVersion, err := listChangedRows(ctx, s.Pool, userID, sinceVersion, scanTreatmentLog, `
 		SELECT treatment_id, date, taken, dose FROM treatment_logs
 		WHERE user_id = $1 AND sync_version > $2 ORDER BY date, treatment_id`)
 	return openapi.TreatmentLogList{TreatmentLogs: logs, SyncVersion: syncVersion}, err
+}
+
+// scanTreatmentLog scans the id as bytes: pgx would format it as text for uuid.UUID to parse.
+func scanTreatmentLog(row pgx.CollectableRow) (log openapi.TreatmentLog, err error) {
+	err = row.Scan((*[16]byte)(&log.TreatmentID), &log.Date, &log.Taken, &log.Dose)
+	return log, err
 }
 
 // SaveTreatmentLogs applies inputs in order and returns one result for each.
