@@ -2,7 +2,10 @@ import type { ExamType } from '@/services/api/generated';
 
 export type ExamPhase = 'before' | 'during' | 'after';
 
-/** General information, model-drafted from NICE NG73 and HAS guidance. No clinician has reviewed it. */
+/**
+ * Model-drafted general information that no clinician has reviewed. The purpose and limits of each
+ * scan follow NICE and HAS guidance.
+ */
 export const EXAM_GUIDES: Partial<Record<ExamType, Record<ExamPhase, string>>> = {
   ultrasound: {
     before:
