@@ -9,10 +9,11 @@ const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgres:///avens_dev')
 databaseUrl.pathname = `/avens_e2e_${apiPort}`;
 export const DATABASE_URL = databaseUrl.href;
 
+/** Prefers the headless shell, which opens a page in half the time. */
 export function findChromium(): string | undefined {
   const directories: string[] = process.env.PATH?.split(delimiter) ?? [];
-  return (
-    process.env.CHROMIUM_PATH ??
-    directories.map((directory) => join(directory, 'chromium')).find(existsSync)
+  const candidates = ['chromium-headless-shell', 'chromium'].flatMap((name) =>
+    directories.map((directory) => join(directory, name)),
   );
+  return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
 }
