@@ -44,9 +44,9 @@ export async function printPdf(page: Page, html: string, options?: Parameters<Pa
   return pdf;
 }
 
-/** One string per page, with each run of white space reduced to a space. Needs Poppler. */
+/** One string per page, in document order, with each run of white space reduced to a space. */
 export function extractPageTexts(pdf: Buffer): string[] {
-  return execFileSync('pdftotext', ['-layout', '-', '-'], { input: pdf, encoding: 'utf8' })
+  return execFileSync('pdftotext', ['-raw', '-', '-'], { input: pdf, encoding: 'utf8' })
     .split('\f')
     .slice(0, -1)
     .map((text) => text.replace(/\s+/g, ' '));

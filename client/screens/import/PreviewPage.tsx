@@ -51,7 +51,7 @@ export function PreviewPage({
             <Text role="heading" variant="heading">
               Ready to add
             </Text>
-            <Text color="textSecondary">Anything you have already logged stays as it is.</Text>
+            <Text color="textSecondary">Your own entries stay as they are.</Text>
           </Column>
           <PlanTiles plan={plan} />
         </>

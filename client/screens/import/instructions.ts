@@ -6,9 +6,9 @@ export type HistorySource = (typeof HISTORY_SOURCES)[number];
 
 export const INSTRUCTIONS: Record<HistorySource, string[]> = {
   clue: [
-    "In Clue's settings, ask to download your data, and copy the password it shows.",
-    'Download the ZIP file from the email Clue sends, and extract it with that password.',
-    'Choose measurements.json here. An older .cluedata backup works too.',
+    "In Clue's settings, ask to download your data, and copy its password.",
+    'Extract the ZIP file that Clue emails you, with that password.',
+    'Choose measurements.json, or an older .cluedata backup.',
   ],
   flo: [
     'In Flo, ask for a copy of your data, from its settings or through its support team.',

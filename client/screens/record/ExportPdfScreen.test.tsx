@@ -86,13 +86,16 @@ test('her questions are printed', async () => {
   expect((await sharePdf(services)).html).toContain('Do I need an MRI?');
 });
 
-test('the button is busy while the PDF is printed', async () => {
+test('the button is busy until the PDF is shared', async () => {
   const { services } = await renderExport();
-  services.pdf.sharePdf.mockImplementation(neverRespond);
+  let resolveShare;
+  services.pdf.sharePdf.mockReturnValue(new Promise((resolve) => (resolveShare = resolve)));
 
   await pressButton('Share PDF');
 
   expect(await screen.findByRole('button', { name: 'Share PDF', busy: true })).toBeDisabled();
+  resolveShare();
+  expect(await screen.findByRole('button', { name: 'Share PDF', busy: false })).toBeEnabled();
 });
 
 test('a failed export keeps her questions', async () => {

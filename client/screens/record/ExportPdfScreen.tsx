@@ -59,7 +59,7 @@ function ExportPdfForm({ record }: { record: HealthRecord }) {
       <PdfIntroCard />
       <TextField
         label="Questions for your doctor"
-        placeholder="Optional. What do you want to be sure to ask?"
+        placeholder="Anything you want to ask (optional)"
         multiline
         maxLength={MAX_QUESTIONS_LENGTH}
         value={questions}

@@ -18,11 +18,11 @@ export function PdfIntroCard() {
         {!isCompact && <PageThumbnail />}
         <Column grow gap="xs">
           <Text role="heading" variant="subheading" color="onHero">
-            Made for your appointment
+            Ready for your doctor
           </Text>
           <Text variant="caption" color="onHeroSecondary">
-            Page 1 gives a doctor the essentials in a minute. The details follow. It is created on
-            your phone, and you choose who gets it.
+            Page 1 takes a minute to read, and the details follow. It is made on your phone, and you
+            choose who gets it.
           </Text>
         </Column>
       </Row>
