@@ -10,7 +10,7 @@ const MIN_HEAT_MAP_COLUMN_COUNT = 28;
 const MIN_PAIN_OPACITY = 0.12;
 
 /** Coordinates in the plot area, from its top left corner. Axis labels go outside it. */
-export interface PainChartGeometry {
+interface PainChartGeometry {
   /** One per logged day. A logged 0 is as tall as it is wide, so that it differs from a gap. */
   bars: { date: CalendarDate; pain: number; x: number; y: number; width: number; height: number }[];
   periodBands: { x: number; width: number }[];

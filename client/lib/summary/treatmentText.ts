@@ -1,15 +1,13 @@
 import { TREATMENT_SCHEDULE_LABELS } from '@/constants/tracking';
-import { addCalendarDays } from '@/lib/date/calendarDate';
 import { formatDate } from '@/lib/date/formatDate';
+import { formatWeekday } from '@/lib/date/weekday';
 import { formatCount } from '@/lib/text/formatCount';
+import { getDoseWeekday } from '@/lib/treatment/schedule';
 import { TREND_DAY_COUNT } from '@/lib/trends/figures';
 import type { ComparisonSide, TreatmentInsight } from '@/lib/trends/treatments';
 import type { Treatment } from '@/services/api/generated';
 
 import { formatAverage } from './figureText';
-
-/** Any Sunday, which is weekday 0. */
-const REFERENCE_SUNDAY = '2000-01-02';
 
 export const COMPARISON_LABELS = {
   before: `${TREND_DAY_COUNT} days before`,
@@ -20,10 +18,11 @@ export const COMPARISON_CAVEAT =
   'These figures describe what was logged. They do not show that a treatment caused a change.';
 
 /** "2 mg · Daily", "1 patch · Every Monday", "As needed". */
-export function describeSchedule({ dose, schedule, weekday }: Treatment): string {
+export function describeSchedule(treatment: Treatment): string {
+  const { dose, schedule } = treatment;
   const scheduleText =
-    schedule === 'weekly' && typeof weekday === 'number'
-      ? `Every ${formatDate(addCalendarDays(REFERENCE_SUNDAY, weekday), 'weekday')}`
+    schedule === 'weekly'
+      ? `Every ${formatWeekday(getDoseWeekday(treatment), 'weekday')}`
       : TREATMENT_SCHEDULE_LABELS[schedule];
   return dose ? `${dose} · ${scheduleText}` : scheduleText;
 }
