@@ -1,6 +1,7 @@
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { useIsCompact } from '@/components/useIsCompact';
 import { SPACING } from '@/constants/theme';
 import { formatCount } from '@/lib/text/formatCount';
 import type { Badge } from '@/services/api/generated';
@@ -8,6 +9,7 @@ import type { Badge } from '@/services/api/generated';
 import { BadgeArtwork } from './BadgeArtwork';
 
 export function PointsCard({ points, badges }: { points: number; badges: Badge[] }) {
+  const separator = useIsCompact() ? '\n' : ' · ';
   const earnedCount = badges.filter(({ earnedAt }) => earnedAt).length;
   return (
     <Card accessible background="heroCard" style={{ paddingHorizontal: SPACING.xl }}>
@@ -17,8 +19,9 @@ export function PointsCard({ points, badges }: { points: number; badges: Badge[]
             {points}
           </Text>
           <Text variant="caption" color="onHeroSecondary">
-            {points === 1 ? 'point' : 'points'} · {earnedCount} of{' '}
-            {formatCount(badges.length, 'badge')}
+            {points === 1 ? 'point' : 'points'}
+            {separator}
+            {earnedCount} of {formatCount(badges.length, 'badge')}
           </Text>
         </Column>
         <Row wrap gap="xs" style={{ flexShrink: 1 }}>

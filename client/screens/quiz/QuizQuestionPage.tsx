@@ -87,7 +87,7 @@ interface AnswerFeedbackProps {
   reviewedAt: Quiz['reviewedAt'];
 }
 
-/** Replaces the options, so that it needs no scrolling on a small phone. */
+/** Replaces the options, so that a small phone shows the verdict without scrolling. */
 function AnswerFeedback({
   question: { options, correctIndex, explanation },
   answerIndex,

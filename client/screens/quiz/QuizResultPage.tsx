@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
+import { useIsCompact } from '@/components/useIsCompact';
 import { SPACING } from '@/constants/theme';
 import { formatCount } from '@/lib/text/formatCount';
 import type { QuizAttempt } from '@/services/api/generated';
@@ -27,6 +28,7 @@ export function QuizResultPage({
   onRestart,
 }: QuizResultPageProps) {
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const pointsText =
     pointsEarned > 0 ? `${formatCount(pointsEarned, 'point')} added` : 'No new points';
   useAnnouncement(`${correct} of ${total} correct. ${pointsText}.`);
@@ -44,8 +46,15 @@ export function QuizResultPage({
         </Row>
       }
     >
-      <Card background="heroCard" align="center" style={{ paddingVertical: SPACING.xxl }}>
-        <ProgressFlower size={112} filledPetalCount={Math.floor((PETAL_COUNT * correct) / total)} />
+      <Card
+        background="heroCard"
+        align="center"
+        style={!isCompact && { paddingVertical: SPACING.xxl }}
+      >
+        <ProgressFlower
+          size={isCompact ? 56 : 112}
+          filledPetalCount={Math.floor((PETAL_COUNT * correct) / total)}
+        />
         <Column accessible align="center">
           <Text variant="display" color="onHero">
             {correct} of {total}

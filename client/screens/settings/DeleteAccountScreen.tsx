@@ -63,7 +63,7 @@ export function DeleteAccountScreen() {
         <Banner
           icon="credit-card"
           title="This does not cancel Avens Plus."
-          message="If you subscribe, cancel separately in your app store so that you are not charged again."
+          message="If you pay for it, cancel separately in your app store so that you are not charged again."
         />
       )}
       <SettingsGroup title="What happens">

@@ -6,12 +6,12 @@ import { useUser } from '@/hooks/useUser';
 
 export function ProfileRow() {
   const navigation = useNavigation();
-  const { displayName, email } = useUser();
+  const { displayName } = useUser();
   return (
     <ListRow
       leading={<Avatar name={displayName} tone="warning" />}
       title="Personal details"
-      subtitle={email ?? displayName}
+      subtitle={displayName}
       onPress={() => navigation.navigate('EditProfile')}
     />
   );

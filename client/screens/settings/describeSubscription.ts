@@ -34,6 +34,6 @@ export function describeSubscription(
   }
   return {
     title: 'Avens Plus is active',
-    message: `${endDate ? `Paid until ${endDate}. ` : ''}It renews each month unless you have cancelled it.`,
+    message: `${endDate ? `Paid until ${endDate}. ` : ''}It renews monthly unless cancelled.`,
   };
 }
