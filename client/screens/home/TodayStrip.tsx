@@ -41,6 +41,7 @@ function TodayCard({ ring, title, detail }: TodayContent) {
   const isEntitled = useIsEntitled();
   const runIfEntitled = usePremiumGate();
   const isCompact = useIsCompact();
+  const icon = isEntitled ? 'plus' : 'lock';
   const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <Card>
@@ -60,7 +61,7 @@ function TodayCard({ ring, title, detail }: TodayContent) {
           </Column>
           <Button
             label="Log today"
-            icon={isEntitled ? 'plus' : 'lock'}
+            icon={isCompact ? undefined : icon}
             variant="secondary"
             size="small"
             onPress={() => runIfEntitled(() => navigation.navigate('DayLog', { date: today }))}

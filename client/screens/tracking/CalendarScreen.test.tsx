@@ -75,7 +75,7 @@ describe('states', () => {
 describe('month', () => {
   test.each([
     ['Next period around March 30', cycleDays],
-    ['Likely between March 27 and April 2', cycleDays],
+    ['Likely between Mar 27 and Apr 2', cycleDays],
     ['Log more periods', createPeriodDays([28], '2027-03-01')],
     [/21 to 45 days/, createPeriodDays([50, 62, 48], '2027-03-01')],
     ['Period expected 3 days ago', createPeriodDays([28, 30], '2027-02-14')],

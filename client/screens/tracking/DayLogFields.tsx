@@ -46,7 +46,6 @@ export function DayLogFields({
         pluralNoun="symptoms"
         options={symptomOrder}
         labels={SYMPTOM_LABELS}
-        collapsedCount={5}
         values={day.symptoms ?? []}
         onChange={(symptoms) => onChange({ symptoms })}
       />
@@ -75,7 +74,6 @@ export function DayLogFields({
         pluralNoun="places"
         options={PAIN_LOCATIONS}
         labels={PAIN_LOCATION_LABELS}
-        collapsedCount={4}
         values={day.painLocations ?? []}
         onChange={(painLocations) => onChange({ painLocations })}
       />

@@ -1,19 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Column, Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
-import { SPACING } from '@/constants/theme';
 import { useToday } from '@/hooks/useClock';
 import { useSaveDay, useSaveNoteMutation } from '@/hooks/useDayLog';
 import { useDiscardPrompt } from '@/hooks/useFormExit';
 import { useServices } from '@/hooks/useServices';
 import { usePremiumGate } from '@/hooks/useSubscription';
-import { useIsOnline } from '@/hooks/useSync';
 import { useCycleDays, useTreatmentLogs, useTreatments } from '@/hooks/useTracking';
 import { buildClearedFields, isLoggedDay } from '@/lib/cycle/loggedDay';
 import { findPeriods, getCycleDayNumber } from '@/lib/cycle/periods';
@@ -25,6 +20,7 @@ import type { CalendarDate } from '@/services/api/generated';
 import { DayNoteSchema } from '@/services/api/generated/schemas.gen';
 
 import { DayLogFields } from './DayLogFields';
+import { DayLogHeader } from './DayLogHeader';
 import { LogSection } from './LogSection';
 import { RenewalBanner } from './RenewalBanner';
 import { Sheet } from './Sheet';
@@ -40,10 +36,8 @@ export function DayLogScreen({ route }: ScreenProps<'DayLog'>) {
 }
 
 function DayLog({ date }: { date: CalendarDate }) {
-  const navigation = useNavigation();
   const { dialogs } = useServices();
   const today = useToday();
-  const isOnline = useIsOnline();
   const runIfEntitled = usePremiumGate();
   const cycleDays = useCycleDays();
   const doses = listDayDoses(useTreatments(), useTreatmentLogs(), date);
@@ -65,10 +59,6 @@ function DayLog({ date }: { date: CalendarDate }) {
     hasEntry &&
     [status, noteMutation.status].every((value) => value === 'idle' || value === 'success');
   const cycleDayNumber = getCycleDayNumber(findPeriods(cycleDays), date);
-  const subtitle = [
-    cycleDayNumber ? `Cycle day ${cycleDayNumber}` : 'Day log',
-    isSaved && (isOnline ? 'Saved' : 'Saved offline'),
-  ];
 
   function changeNote(text: string): void {
     const saveNote = () => {
@@ -97,17 +87,7 @@ function DayLog({ date }: { date: CalendarDate }) {
       background="surface"
       header={
         <>
-          <Row gap="md" style={{ paddingTop: SPACING.sm }}>
-            <Column grow>
-              <Text role="heading" variant="heading">
-                {formatDate(date, 'weekdayDayMonth')}
-              </Text>
-              <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
-                {subtitle.filter(Boolean).join(' · ')}
-              </Text>
-            </Column>
-            <Button label="Done" size="small" onPress={navigation.goBack} />
-          </Row>
+          <DayLogHeader date={date} cycleDayNumber={cycleDayNumber} isSaved={isSaved} />
           <ErrorBanner error={error ?? noteMutation.error} />
         </>
       }

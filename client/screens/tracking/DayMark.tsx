@@ -3,7 +3,6 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useColors } from '@/components/useColors';
-import { SPACING } from '@/constants/theme';
 
 const MARK_LABELS = {
   period: 'Period',
@@ -34,7 +33,7 @@ export function DayMark({ kind }: { kind: MarkKind }) {
 
 export function DayMarkLegend() {
   return (
-    <Row aria-hidden wrap justify="center" style={styles.legend}>
+    <Row aria-hidden wrap justify="space-evenly" gap="xs">
       {(Object.keys(MARK_LABELS) as MarkKind[]).map((kind) => (
         <Row key={kind} gap="xs">
           <DayMark kind={kind} />
@@ -49,6 +48,5 @@ export function DayMarkLegend() {
 
 const styles = StyleSheet.create({
   mark: { borderRadius: 6 },
-  legend: { columnGap: SPACING.md },
   label: { fontSize: 12 },
 });

@@ -39,7 +39,7 @@ export function ForecastCard({ status, onEditPeriod }: ForecastCardProps) {
         <ListRow
           icon="download"
           title="Import your history"
-          subtitle="From another app or a spreadsheet"
+          subtitle="From another app or a file"
           onPress={() => runIfEntitled(() => navigation.navigate('ImportHistory'))}
         />
       )}
@@ -61,7 +61,7 @@ function describeForecast(status: CycleStatus): { title: string; subtitle: strin
   }
 
   const { startDate, earliestDate, latestDate } = forecast.prediction;
-  const rangeText = `between ${formatDate(earliestDate, 'dayMonth')} and ${formatDate(latestDate, 'dayMonth')}`;
+  const rangeText = `between ${formatDate(earliestDate, 'dayShortMonth')} and ${formatDate(latestDate, 'dayShortMonth')}`;
   return status.kind === 'overdue'
     ? {
         title: `Period expected ${formatCount(status.daysOverdue, 'day')} ago`,

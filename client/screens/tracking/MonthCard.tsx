@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -32,7 +32,7 @@ export function MonthCard(gridProps: Omit<MonthGridProps, 'monthStartDate'>) {
     });
 
   return (
-    <Card gap="xs" style={styles.card}>
+    <Card gap="xs" style={{ paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs }}>
       <Row>
         <IconButton icon="chevron-left" label="Previous month" onPress={() => moveMonth(-1)} />
         <Text grow role="heading" aria-live="polite" variant="subheading" align="center">
@@ -54,14 +54,9 @@ export function MonthCard(gridProps: Omit<MonthGridProps, 'monthStartDate'>) {
           variant="secondary"
           size="small"
           onPress={() => setMonthOffset(0)}
-          style={styles.todayButton}
+          style={{ alignSelf: 'center', marginTop: SPACING.sm }}
         />
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
-  todayButton: { alignSelf: 'center', marginTop: SPACING.sm },
-});

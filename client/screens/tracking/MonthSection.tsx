@@ -42,6 +42,14 @@ export function MonthSection({
 
   return (
     <>
+      {isEditingPeriod && (
+        <Banner
+          tone="neutral"
+          icon="droplet"
+          title="Tap the days of your period."
+          message="Each is saved as medium flow. Tap again to undo."
+        />
+      )}
       <ErrorBanner error={error} />
       <MonthCard
         cycleDays={cycleDays}
@@ -51,14 +59,7 @@ export function MonthSection({
         isEditingPeriod={isEditingPeriod}
         onPressDay={isEditingPeriod ? togglePeriodDay : openDayLog}
       />
-      {isEditingPeriod ? (
-        <Banner
-          tone="primary"
-          icon="droplet"
-          title="Tap each day you had your period."
-          message="It is saved as medium flow, which you can change in that day's log. Tap again to remove it."
-        />
-      ) : (
+      {!isEditingPeriod && (
         <>
           <ForecastCard status={status} onEditPeriod={onEditPeriod} />
           <TodaySummaryCard

@@ -6,14 +6,15 @@ import { TextLink } from '@/components/TextLink';
 
 import { LogSection } from './LogSection';
 
+/** How many options show before "More"; selected ones always do. */
+const COLLAPSED_OPTION_COUNT = 5;
+
 interface MultiSelectSectionProps<Value extends string> {
   title: string;
   /** Completes the accessibility labels of "More" and "Clear". */
   pluralNoun: string;
   options: readonly Value[];
   labels: Record<Value, string>;
-  /** How many options show before "More"; selected ones always do. */
-  collapsedCount: number;
   values: Value[];
   onChange: (values: Value[]) => void;
 }
@@ -23,7 +24,6 @@ export function MultiSelectSection<Value extends string>({
   pluralNoun,
   options,
   labels,
-  collapsedCount,
   values,
   onChange,
 }: MultiSelectSectionProps<Value>) {
@@ -33,7 +33,7 @@ export function MultiSelectSection<Value extends string>({
   const visibleOptions = options.filter(
     (option, index) =>
       isExpanded ||
-      index < collapsedCount ||
+      index < COLLAPSED_OPTION_COUNT ||
       values.includes(option) ||
       pressedOptions.includes(option),
   );
