@@ -12,6 +12,8 @@ export function useSubscriptionQuery() {
   return useQuery({
     queryKey: SUBSCRIPTION_QUERY_KEY,
     queryFn: async (): Promise<Subscription> => (await api.getSubscription()).data,
+    // Error states also mount observers of this query, and a retry on mount would loop forever.
+    retryOnMount: false,
   });
 }
 
