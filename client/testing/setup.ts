@@ -7,10 +7,13 @@ configure({ asyncUtilTimeout: 10_000 });
 // By default TanStack Query notifies on a timer, which fires after a test's act() has ended.
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
-// React Navigation's tab view updates itself on a timer that no test can wrap in act().
+// The tab view and FlatList update themselves on timers that no test can wrap in act().
 const logError = console.error;
 console.error = (...args) => {
-  if (!(String(args[0]).includes('not wrapped in act') && args[1] === 'BottomTabView'))
+  if (!(
+    String(args[0]).includes('not wrapped in act') &&
+    ['BottomTabView', 'VirtualizedList'].includes(args[1])
+  ))
     logError(...args);
 };
 
