@@ -28,7 +28,7 @@ function createApi(token?: string) {
 }
 
 /** Opens an API session, signing the address up if it is new. */
-export async function openApiSession(email: string): Promise<TestUser> {
+async function openApiSession(email: string): Promise<TestUser> {
   await createApi().requestSignInCode({ body: { email } });
   const { data } = await createApi().verifySignInCode({ body: { email, code: SIGN_IN_CODE } });
   return { id: data.user.id, email, api: createApi(data.token) };
