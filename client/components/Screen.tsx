@@ -12,9 +12,10 @@ import {
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SCREEN_PADDING, SPACING } from '@/constants/theme';
+import { BUTTON_HEIGHT, RADII, SCREEN_PADDING, SPACING } from '@/constants/theme';
 
 import { useColors } from './useColors';
+import { type ScrollEdges, useScrollEdges } from './useScrollEdges';
 
 interface FrameProps {
   /** What already covers a safe-area edge: a native header (top), the tab bar (bottom) or nothing. */
@@ -36,22 +37,39 @@ interface ScrollScreenProps extends ScreenProps {
   contentKey?: string;
   /** Draws the footer as a sheet that reaches the bottom edge. */
   hasFooterSheet?: boolean;
+  /** Scrolls the footer with the content, where a tall one would leave the content no room. */
+  isFooterInline?: boolean;
 }
 
 /** A scrolling screen that keeps the focused field above the keyboard. */
-export function Screen({ children, contentKey, onRefresh, ...frameProps }: ScrollScreenProps) {
+export function Screen({
+  children,
+  contentKey,
+  onRefresh,
+  footer,
+  isFooterInline,
+  ...frameProps
+}: ScrollScreenProps) {
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshControl = useRefreshControl(onRefresh);
+  const { edges, scrollProps } = useScrollEdges();
   return (
-    <Frame {...frameProps} onFooterResize={setFooterHeight}>
+    <Frame
+      {...frameProps}
+      edges={edges}
+      footer={isFooterInline ? null : footer}
+      onFooterResize={setFooterHeight}
+    >
       <KeyboardAwareScrollView
         key={contentKey}
-        bottomOffset={footerHeight + SPACING.xxl}
+        bottomOffset={(isFooterInline ? BUTTON_HEIGHT : footerHeight) + SPACING.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
+        {...scrollProps}
       >
         {children}
+        {isFooterInline && <View style={styles.inlineFooter}>{footer}</View>}
       </KeyboardAwareScrollView>
     </Frame>
   );
@@ -67,13 +85,15 @@ export function ListScreen<Item>({
   ...listProps
 }: ScreenProps & Omit<FlatListProps<Item>, 'onRefresh'>) {
   const refreshControl = useRefreshControl(onRefresh);
+  const { edges, scrollProps } = useScrollEdges();
   return (
-    <Frame chrome={chrome} background={background} header={header} footer={footer}>
+    <Frame chrome={chrome} background={background} header={header} footer={footer} edges={edges}>
       <FlatList
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
+        {...scrollProps}
         {...listProps}
       />
     </Frame>
@@ -85,16 +105,19 @@ function Frame({
   background = 'background',
   header,
   footer,
+  edges,
   hasFooterSheet,
   onFooterResize,
   children,
 }: FrameProps & {
   children: ReactNode;
+  edges: ScrollEdges;
   hasFooterSheet?: boolean;
   onFooterResize?: (height: number) => void;
 }) {
   const colors = useColors();
   const backgroundColor = colors[background];
+  const edgeColor = background === 'heroBackground' ? colors.onHeroMuted : colors.border;
   const insets = useSafeAreaInsets();
   const paddingTop = chrome === 'header' ? 0 : insets.top;
   const paddingBottom = chrome === 'tabBar' ? 0 : insets.bottom;
@@ -109,6 +132,7 @@ function Frame({
     >
       {background === 'heroBackground' && <HeroStatusBar />}
       {header ? <View style={styles.header}>{header}</View> : null}
+      <View style={[styles.topEdge, edges.isScrolled && { backgroundColor: edgeColor }]} />
       {children}
       {footer ? (
         <KeyboardStickyView
@@ -121,7 +145,11 @@ function Frame({
                   styles.footerSheet,
                   { backgroundColor: colors.surface, paddingBottom: paddingBottom + SPACING.md },
                 ]
-              : { backgroundColor },
+              : {
+                  backgroundColor,
+                  borderTopWidth: 1,
+                  borderTopColor: edges.isOverflowing ? edgeColor : backgroundColor,
+                },
           ]}
         >
           {footer}
@@ -160,8 +188,10 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,
   },
+  topEdge: { height: 1 },
   content: { flexGrow: 1, gap: SPACING.md, padding: SCREEN_PADDING, paddingTop: SPACING.md },
   footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.md },
+  inlineFooter: { gap: SPACING.sm },
   footerSheet: {
     paddingTop: SPACING.lg,
     borderTopLeftRadius: RADII.sheet,

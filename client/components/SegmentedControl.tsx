@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 
@@ -30,20 +30,21 @@ export function SegmentedControl<Value extends string>({
             key={segment}
             role="tab"
             aria-selected={isSelected}
-            hitSlop={{ top: SPACING.xs, bottom: SPACING.xs }}
             onPress={() => {
               playSelectionHaptic();
               onChange(segment);
             }}
-            style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}
+            style={styles.segment}
           >
-            <Text
-              weight={isSelected ? 'semibold' : 'medium'}
-              color={isSelected ? 'text' : 'textSecondary'}
-              style={styles.label}
-            >
-              {labels[segment]}
-            </Text>
+            <View style={[styles.pill, isSelected && { backgroundColor: colors.surfaceRaised }]}>
+              <Text
+                weight={isSelected ? 'semibold' : 'medium'}
+                color={isSelected ? 'text' : 'textSecondary'}
+                style={styles.label}
+              >
+                {labels[segment]}
+              </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -52,13 +53,12 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { padding: SPACING.xs, borderRadius: RADII.card },
-  segment: {
+  track: { borderRadius: RADII.card },
+  segment: { flexGrow: 1, minWidth: '30%', minHeight: TOUCH_TARGET, padding: SPACING.xs },
+  pill: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: '30%',
-    minHeight: TOUCH_TARGET - 2 * SPACING.xs,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.pill,
   },

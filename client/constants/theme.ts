@@ -8,6 +8,8 @@ const lightColors = {
   background: '#F0EEFB',
   surface: '#FFFBF5',
   surfaceMuted: '#E5E1F5',
+  /** On surfaceMuted, and lighter than it in both palettes. */
+  surfaceRaised: '#FFFBF5',
   border: '#D9D3EC',
   outline: '#827CA6',
   text: '#172A46',
@@ -37,6 +39,7 @@ const darkColors: Colors = {
   background: '#0E1A2C',
   surface: '#1A2B46',
   surfaceMuted: '#283B5C',
+  surfaceRaised: '#4A5F88',
   border: '#31466A',
   outline: '#7F8DB0',
   text: '#FFF4E6',

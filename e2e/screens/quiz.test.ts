@@ -13,7 +13,7 @@ test('quiz attempt', async ({ page, context }) => {
   await openQuizzes(page);
   await captureScreen(getText(page, '0 of 3 badges'), 'quiz-list-new');
   await getButton(page, /^Endometriosis/).click();
-  await captureScreen(getText(page, 'Question 1 of'), 'quiz-question');
+  await captureScreen(getText(page, '1 of 10'), 'quiz-question');
   await page
     .getByRole('radio')
     .nth(firstQuestion.correctIndex === 0 ? 1 : 0)

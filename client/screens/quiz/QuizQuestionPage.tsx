@@ -3,7 +3,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { OptionCard } from '@/components/OptionCard';
-import { ProgressBar } from '@/components/ProgressBar';
+import { QuestionProgress } from '@/components/QuestionProgress';
 import { Screen } from '@/components/Screen';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
@@ -40,12 +40,11 @@ export function QuizQuestionPage({
     <Screen
       contentKey={String(questionNumber)}
       header={
-        <>
-          <ProgressBar value={questionNumber} maxValue={questionCount} />
-          <Text variant="overline" color="textSecondary">
-            Question {questionNumber} of {questionCount}
-          </Text>
-        </>
+        <QuestionProgress
+          label="Quiz"
+          questionNumber={questionNumber}
+          questionCount={questionCount}
+        />
       }
       footer={
         isAnswered && (
@@ -56,7 +55,7 @@ export function QuizQuestionPage({
         )
       }
     >
-      <Text role="heading" variant="heading" style={{ paddingBottom: SPACING.sm }}>
+      <Text role="heading" variant="heading" style={{ paddingVertical: SPACING.sm }}>
         {question.text}
       </Text>
       {isAnswered ? (

@@ -10,13 +10,12 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useIsCompact } from '@/components/useIsCompact';
+import { PETAL_ANGLES } from '@/constants/flower';
 import { SPACING } from '@/constants/theme';
 import { formatCount } from '@/lib/text/formatCount';
 import type { QuizAttempt } from '@/services/api/generated';
 
 import { BadgeList } from './BadgeList';
-
-const PETAL_COUNT = 5;
 
 interface QuizResultPageProps {
   attempt: QuizAttempt;
@@ -53,7 +52,7 @@ export function QuizResultPage({
       >
         <ProgressFlower
           size={isCompact ? 56 : 112}
-          filledPetalCount={Math.floor((PETAL_COUNT * correct) / total)}
+          filledPetalCount={Math.floor((PETAL_ANGLES.length * correct) / total)}
         />
         <Column accessible align="center">
           <Text variant="display" color="onHero">

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { OptionCard } from '@/components/OptionCard';
-import { ProgressBar } from '@/components/ProgressBar';
+import { QuestionProgress } from '@/components/QuestionProgress';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
@@ -35,8 +35,6 @@ export function QuestionPage({
   const isOnline = useIsOnline();
   const saveAnswers = useSaveAnswersMutation(questionnaire);
   const advanceTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const questionNumber = questionnaire.questions.indexOf(question) + 1;
-  const questionCount = questionnaire.questions.length;
   useEffect(() => () => clearTimeout(advanceTimer.current), [question.id]);
   useAnnouncement(question.text);
 
@@ -56,17 +54,11 @@ export function QuestionPage({
     <Screen
       contentKey={question.id}
       header={
-        <>
-          <ProgressBar value={questionNumber} maxValue={questionCount} />
-          <Row gap="md">
-            <Text grow variant="overline" color="textSecondary">
-              {question.section}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {questionNumber} of {questionCount}
-            </Text>
-          </Row>
-        </>
+        <QuestionProgress
+          label={question.section}
+          questionNumber={questionnaire.questions.indexOf(question) + 1}
+          questionCount={questionnaire.questions.length}
+        />
       }
       footer={
         <>

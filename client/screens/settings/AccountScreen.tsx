@@ -1,12 +1,12 @@
 import { ScreenTitle } from '@/components/Heading';
 import { ListCard } from '@/components/ListCard';
+import { ListSection } from '@/components/ListSection';
 import { Screen } from '@/components/Screen';
 
 import { AccountActions } from './AccountActions';
 import { DownloadDataRow } from './ExportRows';
 import { PrivacyGroup } from './PrivacyGroup';
 import { ProfileRow } from './ProfileRow';
-import { SettingsGroup } from './SettingsGroup';
 
 /** The midwife's settings. */
 export function AccountScreen() {
@@ -17,9 +17,9 @@ export function AccountScreen() {
         <ProfileRow />
       </ListCard>
       <PrivacyGroup />
-      <SettingsGroup title="Your data">
+      <ListSection title="Your data">
         <DownloadDataRow />
-      </SettingsGroup>
+      </ListSection>
       <AccountActions />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { ListSection } from '@/components/ListSection';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useDeleteAccountMutation } from '@/hooks/useAccountData';
@@ -11,7 +12,6 @@ import type { Role } from '@/services/api/generated';
 
 import { DownloadDataRow } from './ExportRows';
 import { ManageSubscriptionRow } from './ManageSubscriptionRow';
-import { SettingsGroup } from './SettingsGroup';
 
 const CONSEQUENCES: Record<Role, { icon: IconName; title: string; subtitle: string }[]> = {
   patient: [
@@ -66,7 +66,7 @@ export function DeleteAccountScreen() {
           message="If you pay for it, cancel separately in your app store so that you are not charged again."
         />
       )}
-      <SettingsGroup title="What happens">
+      <ListSection title="What happens">
         <ListRow
           icon="log-out"
           tone="primary"
@@ -76,7 +76,7 @@ export function DeleteAccountScreen() {
         {CONSEQUENCES[role].map((consequence) => (
           <ListRow key={consequence.title} tone="primary" {...consequence} />
         ))}
-      </SettingsGroup>
+      </ListSection>
       {role === 'patient' && <PatientPreparation />}
     </Screen>
   );
@@ -85,9 +85,9 @@ export function DeleteAccountScreen() {
 function PatientPreparation() {
   const platform = useSubscriptionQuery().data?.platform;
   return (
-    <SettingsGroup title="Before you go">
+    <ListSection title="Before you go">
       {platform && <ManageSubscriptionRow platform={platform} />}
       <DownloadDataRow />
-    </SettingsGroup>
+    </ListSection>
   );
 }

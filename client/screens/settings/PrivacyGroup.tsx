@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ListRow';
+import { ListSection } from '@/components/ListSection';
 
 import { AppLockRow } from './AppLockRow';
-import { SettingsGroup } from './SettingsGroup';
 
 /** The privacy rows of every role, around the role's own `children`. */
 export function PrivacyGroup({ children }: { children?: ReactNode }) {
   const navigation = useNavigation();
   return (
-    <SettingsGroup title="Privacy">
+    <ListSection title="Privacy">
       <AppLockRow />
       {children}
       <ListRow
@@ -19,6 +19,6 @@ export function PrivacyGroup({ children }: { children?: ReactNode }) {
         title="Privacy notice"
         onPress={() => navigation.navigate('PrivacyNotice')}
       />
-    </SettingsGroup>
+    </ListSection>
   );
 }

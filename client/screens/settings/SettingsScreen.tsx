@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
+import { ListSection } from '@/components/ListSection';
 import { Screen } from '@/components/Screen';
 import { useIsEntitled, useSubscriptionQuery } from '@/hooks/useSubscription';
 
@@ -10,7 +11,6 @@ import { describeSubscription } from './describeSubscription';
 import { DownloadDataRow, ExportDiaryRow } from './ExportRows';
 import { PrivacyGroup } from './PrivacyGroup';
 import { ProfileRow } from './ProfileRow';
-import { SettingsGroup } from './SettingsGroup';
 
 /** The patient's settings. */
 export function SettingsScreen() {
@@ -37,7 +37,7 @@ export function SettingsScreen() {
           onPress={() => navigation.navigate('RecordAccesses')}
         />
       </PrivacyGroup>
-      <SettingsGroup title="Your data">
+      <ListSection title="Your data">
         <ListRow
           icon="download"
           title="Import history"
@@ -46,7 +46,7 @@ export function SettingsScreen() {
         />
         <ExportDiaryRow />
         <DownloadDataRow />
-      </SettingsGroup>
+      </ListSection>
       <AccountActions />
     </Screen>
   );

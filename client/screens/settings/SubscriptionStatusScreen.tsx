@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
+import { ListSection } from '@/components/ListSection';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -15,7 +16,6 @@ import type { Subscription } from '@/services/api/generated';
 
 import { describeSubscription } from './describeSubscription';
 import { ManageSubscriptionRow } from './ManageSubscriptionRow';
-import { SettingsGroup } from './SettingsGroup';
 
 export function SubscriptionStatusScreen() {
   const subscriptionQuery = useSubscriptionQuery();
@@ -51,7 +51,7 @@ function SubscriptionDetails({ subscription }: { subscription: Subscription }) {
           <ManageSubscriptionRow platform={subscription.platform} />
         </ListCard>
       )}
-      <SettingsGroup title="What is included">
+      <ListSection title="What is included">
         <ListRow
           icon={isEntitled ? 'check' : 'lock'}
           tone={isEntitled ? 'success' : 'neutral'}
@@ -64,7 +64,7 @@ function SubscriptionDetails({ subscription }: { subscription: Subscription }) {
           title="Always free"
           subtitle="The wellness test, advice, quizzes, booking and your record"
         />
-      </SettingsGroup>
+      </ListSection>
     </>
   );
 }
