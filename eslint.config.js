@@ -76,6 +76,14 @@ module.exports = defineConfig([
         'navigator',
         'window',
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=' ']",
+          message: 'React Native renders strings only inside <Text>.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(

@@ -1,4 +1,9 @@
-const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+const productionConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [productionConfig.projectRoot];
+config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
+
+module.exports = config;
