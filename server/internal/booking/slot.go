@@ -34,7 +34,9 @@ func (s *Service) ListSlots(ctx context.Context, userID uuid.UUID, role openapi.
 	}
 	// An unnamed statement is planned for its arguments; the generic plan is several times slower.
 	arguments := []any{pgx.QueryExecModeCacheDescribe, now, filter.From, filter.To, filter.Mode, filter.CentreID, maxListLength}
-	condition := `s.starts_at > $1 AND s.status <> 'booked' AND (s.status = 'open' OR s.held_until <= $1) AND m.role = 'midwife'`
+	// The subquery hides the role's statistics: the planner would infer that few slots belong to a
+	// midwife, and sort the whole table instead of reading the start of the index.
+	condition := `s.starts_at > $1 AND s.status <> 'booked' AND (s.status = 'open' OR s.held_until <= $1) AND (SELECT m.role = 'midwife')`
 	if role == openapi.RoleMidwife {
 		condition, arguments = `s.midwife_id = $7`, append(arguments, userID)
 	}
