@@ -56,7 +56,7 @@ type App struct {
 // New builds a replica. It starts nothing: see Serve.
 func New(dependencies Dependencies) (*App, error) {
 	pool, clock, logger := dependencies.Pool, dependencies.Clock, dependencies.Logger
-	limiter := &ratelimit.Limiter{Pool: pool, Clock: clock, Multiplier: dependencies.RateLimitMultiplier}
+	limiter := ratelimit.NewLimiter(pool, clock, dependencies.RateLimitMultiplier)
 
 	services := &httpapi.Handlers{
 		Pool:    pool,

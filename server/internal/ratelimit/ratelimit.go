@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jonboulle/clockwork"
+	"golang.org/x/sync/semaphore"
 
 	"avens/server/internal/jobs"
 	"avens/server/internal/openapi"
@@ -29,21 +30,34 @@ func (l Limit) hashKey() []byte {
 	return keyHash[:]
 }
 
+// maxConnections leaves the rest of the pool to signed-in users during a flood.
+const maxConnections = 2
+
 // Limiter enforces limits.
 type Limiter struct {
-	Pool  *pgxpool.Pool
-	Clock clockwork.Clock
-	// Multiplier scales every MaxCount.
-	Multiplier int
+	pool        *pgxpool.Pool
+	clock       clockwork.Clock
+	multiplier  int
+	connections *semaphore.Weighted
+}
+
+// NewLimiter returns a limiter that scales every MaxCount by multiplier.
+func NewLimiter(pool *pgxpool.Pool, clock clockwork.Clock, multiplier int) *Limiter {
+	return &Limiter{pool: pool, clock: clock, multiplier: multiplier, connections: semaphore.NewWeighted(maxConnections)}
 }
 
 // CountRequest counts one request against every limit, or against none if any is exhausted.
 func (l *Limiter) CountRequest(ctx context.Context, limits ...Limit) error {
-	now := l.Clock.Now()
+	if err := l.connections.Acquire(ctx, 1); err != nil {
+		return fmt.Errorf("wait for a limiter connection: %w", err)
+	}
+	defer l.connections.Release(1)
+
+	now := l.clock.Now()
 	if err := l.checkLimits(ctx, limits, now); err != nil {
 		return err
 	}
-	return pgx.BeginFunc(ctx, l.Pool, func(tx pgx.Tx) error {
+	return pgx.BeginFunc(ctx, l.pool, func(tx pgx.Tx) error {
 		for _, limit := range limits {
 			tag, err := tx.Exec(ctx, `
 				INSERT INTO rate_limits AS r (key_hash, request_count, window_ends_at) VALUES ($1, 1, $3)
@@ -51,7 +65,7 @@ func (l *Limiter) CountRequest(ctx context.Context, limits ...Limit) error {
 					request_count = CASE WHEN r.window_ends_at <= $2 THEN 1 ELSE r.request_count + 1 END,
 					window_ends_at = CASE WHEN r.window_ends_at <= $2 THEN $3 ELSE r.window_ends_at END
 				WHERE r.window_ends_at <= $2 OR r.request_count < $4`,
-				limit.hashKey(), now, now.Add(limit.Window), limit.MaxCount*l.Multiplier)
+				limit.hashKey(), now, now.Add(limit.Window), limit.MaxCount*l.multiplier)
 			if err != nil {
 				return fmt.Errorf("count request against limit %s: %w", limit.Name, err)
 			}
@@ -67,8 +81,8 @@ func (l *Limiter) CountRequest(ctx context.Context, limits ...Limit) error {
 // transactions that wait for one row.
 func (l *Limiter) checkLimits(ctx context.Context, limits []Limit, now time.Time) error {
 	for _, limit := range limits {
-		tag, err := l.Pool.Exec(ctx, `SELECT FROM rate_limits WHERE key_hash = $1 AND window_ends_at > $2 AND request_count >= $3`,
-			limit.hashKey(), now, limit.MaxCount*l.Multiplier)
+		tag, err := l.pool.Exec(ctx, `SELECT FROM rate_limits WHERE key_hash = $1 AND window_ends_at > $2 AND request_count >= $3`,
+			limit.hashKey(), now, limit.MaxCount*l.multiplier)
 		if err != nil {
 			return fmt.Errorf("check limit %s: %w", limit.Name, err)
 		}
@@ -89,6 +103,6 @@ func (l *Limiter) ListJobs() []jobs.Job {
 }
 
 func (l *Limiter) deleteEndedWindows(ctx context.Context) error {
-	_, err := l.Pool.Exec(ctx, `DELETE FROM rate_limits WHERE window_ends_at <= $1`, l.Clock.Now())
+	_, err := l.pool.Exec(ctx, `DELETE FROM rate_limits WHERE window_ends_at <= $1`, l.clock.Now())
 	return err
 }
