@@ -5,10 +5,12 @@ import { useAppointmentsQuery } from './useAppointments';
 import { useExamsQuery } from './useExams';
 import { useDraft } from './useQuestionnaire';
 import { useResultsQuery } from './useResults';
+import { useIsEntitled } from './useSubscription';
 import { useUser } from './useUser';
 
 export function useJourneyQuery(): QueryState<Journey> {
   const { adviceOpenedAt } = useUser();
+  const isEntitled = useIsEntitled();
   const hasDraft = {
     wellness: useDraft('wellness') !== undefined,
     risk: useDraft('risk') !== undefined,
@@ -20,6 +22,6 @@ export function useJourneyQuery(): QueryState<Journey> {
   });
   return {
     ...query,
-    data: query.data && buildJourney({ ...query.data, hasDraft, adviceOpenedAt }),
+    data: query.data && buildJourney({ ...query.data, hasDraft, adviceOpenedAt, isEntitled }),
   };
 }

@@ -74,7 +74,7 @@ test("a new user's journey reaches five petals through the UI of both roles", as
   });
 
   await test.step('the patient gets a risk score', async () => {
-    await getButton(page, 'Get your risk score').click();
+    await getButton(page, /Risk score/).click();
     await getButton(page, 'Subscribe').click();
     await getButton(page, 'Get your risk score').click();
     await completeQuestionnaire(page, riskAnswers.labels);

@@ -8,6 +8,7 @@ const NEW_USER = {
   appointments: [],
   exams: [],
   adviceOpenedAt: undefined,
+  isEntitled: true,
 };
 const results = [createResult({ kind: 'wellness', submittedAt: '2027-01-05T12:00:00Z' })];
 const appointments = [{ status: 'completed' }];
@@ -63,4 +64,17 @@ test('a step in progress comes before an earlier available one', () => {
   const journey = buildJourney({ ...NEW_USER, results, appointments: [{ status: 'booked' }] });
 
   expect(journey.nextStepId).toBe('consultation');
+});
+
+test.each([
+  ['risk', 'for a subscriber', { results }],
+  ['consultation', 'without a subscription', { results, isEntitled: false }],
+  [
+    'consultation',
+    'when a risk draft outlasts the subscription',
+    { results, hasDraft: { risk: true }, isEntitled: false },
+  ],
+  ['consultation', 'after a risk score alone', { results: [createResult({ kind: 'risk' })] }],
+])('the next step is %s %s', (expected, _condition, input) => {
+  expect(buildJourney({ ...NEW_USER, ...input }).nextStepId).toBe(expected);
 });

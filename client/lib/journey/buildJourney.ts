@@ -2,6 +2,7 @@ import { hasUnreadAdvice, type ScreeningResult } from '@/lib/screening/results';
 import type { Appointment, Exam, QuestionnaireKind, Timestamp } from '@/services/api/generated';
 
 export const STEP_IDS = ['wellness', 'risk', 'consultation', 'exams', 'advice'] as const;
+export const PREMIUM_STEP_ID = 'risk';
 
 export type StepId = (typeof STEP_IDS)[number];
 export type StepStatus = 'locked' | 'available' | 'inProgress' | 'done';
@@ -13,11 +14,12 @@ interface JourneyInput {
   appointments: Appointment[];
   exams: Exam[];
   adviceOpenedAt: Timestamp | undefined;
+  isEntitled: boolean;
 }
 
 export interface Journey {
   statuses: Record<StepId, StepStatus>;
-  /** Undefined when no step is open. */
+  /** Undefined when every step that she is entitled to is done. */
   nextStepId: StepId | undefined;
 }
 
@@ -29,8 +31,16 @@ export function buildJourney(input: JourneyInput): Journey {
     exams: getExamsStatus(input),
     advice: getAdviceStatus(input),
   };
-  const findStep = (status: StepStatus) => STEP_IDS.find((stepId) => statuses[stepId] === status);
-  return { statuses, nextStepId: findStep('inProgress') ?? findStep('available') };
+  return { statuses, nextStepId: findNextStep(statuses, input.isEntitled) };
+}
+
+function findNextStep(statuses: Journey['statuses'], isEntitled: boolean): StepId | undefined {
+  // A risk score supersedes the wellness test, which must not then delay a consultation.
+  const orderedStepIds: readonly StepId[] =
+    statuses.risk === 'done' ? ['consultation', 'exams', 'advice', 'wellness'] : STEP_IDS;
+  const stepIds = orderedStepIds.filter((stepId) => isEntitled || stepId !== PREMIUM_STEP_ID);
+  const findStep = (status: StepStatus) => stepIds.find((stepId) => statuses[stepId] === status);
+  return findStep('inProgress') ?? findStep('available');
 }
 
 function getQuestionnaireStatus(

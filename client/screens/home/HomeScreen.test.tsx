@@ -16,9 +16,15 @@ test('a locked step says what unlocks it', async () => {
 test('a free user who opens the risk questionnaire sees the paywall', async () => {
   await renderApp({ results, subscription: SUBSCRIPTIONS.none });
 
-  await pressButton('Get your risk score');
+  await pressButton('With Avens Plus');
 
   expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeVisible();
+});
+
+test('the main action of a free user with a result is booking', async () => {
+  await renderApp({ results, subscription: SUBSCRIPTIONS.none });
+
+  expect(await screen.findByRole('button', { name: 'Book a consultation' })).toBeVisible();
 });
 
 test('an active status past its allowance leads to the paywall', async () => {
@@ -27,7 +33,7 @@ test('an active status past its allowance leads to the paywall', async () => {
     subscription: { status: 'active', entitledUntil: '2026-01-01T00:00:00Z' },
   });
 
-  await pressButton('Get your risk score');
+  await pressButton('With Avens Plus');
 
   expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeVisible();
 });

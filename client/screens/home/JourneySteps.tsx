@@ -57,7 +57,9 @@ export function JourneySteps({ journey: { statuses, nextStepId } }: { journey: J
             isDense
             icon="award"
             tone="accent"
-            title="All five steps are done"
+            title={
+              doneCount === STEP_IDS.length ? 'All five steps are done' : 'Every free step is done'
+            }
             subtitle="Take your record to your next appointment."
           />
           <Button

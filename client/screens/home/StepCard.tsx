@@ -6,8 +6,10 @@ import { Column, Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsCompact } from '@/components/useIsCompact';
 import { SPACING, type Tone } from '@/constants/theme';
-import type { StepId, StepStatus } from '@/lib/journey/buildJourney';
+import { useIsEntitled } from '@/hooks/useSubscription';
+import { PREMIUM_STEP_ID, type StepId, type StepStatus } from '@/lib/journey/buildJourney';
 
 import { STEP_TEXTS } from './stepTexts';
 
@@ -28,7 +30,11 @@ interface StepCardProps {
 export function StepCard({ stepId, stepNumber, status, onPress }: StepCardProps) {
   const { title, lockReason } = STEP_TEXTS[stepId];
   const { label, tone, icon } = STATUS_STYLES[status];
+  const isCompact = useIsCompact();
+  const isEntitled = useIsEntitled();
   const isLocked = status === 'locked';
+  const needsSubscription = stepId === PREMIUM_STEP_ID && status !== 'done' && !isEntitled;
+  const requirement = isLocked || needsSubscription ? lockReason : undefined;
   return (
     <Touchable role="button" disabled={isLocked} onPress={onPress}>
       <Card style={{ paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md }}>
@@ -36,8 +42,8 @@ export function StepCard({ stepId, stepNumber, status, onPress }: StepCardProps)
           isDense
           leading={<Disc icon={icon} text={String(stepNumber)} tone={tone} size={36} />}
           title={title}
-          subtitle={isLocked ? lockReason : undefined}
-          tag={{ label, tone }}
+          subtitle={requirement ?? (isCompact ? label : undefined)}
+          tag={isCompact ? undefined : { label, tone }}
         />
       </Card>
     </Touchable>

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { setDeviceTime } from '@/testing/clock';
-import { createPeriodDays } from '@/testing/cycleDays';
+import { createDays, createPeriodDays } from '@/testing/cycleDays';
 import { createProblem, neverRespond } from '@/testing/fakeServer';
 import { SUBSCRIPTIONS } from '@/testing/fixtures/account';
 import { pressButton, renderApp } from '@/testing/renderApp';
@@ -9,7 +9,9 @@ import { pressButton, renderApp } from '@/testing/renderApp';
 beforeEach(() => setDeviceTime('2027-03-18T12:00:00Z'));
 
 test.each([
-  ['Log a period to see your cycle day.', []],
+  ['Log pain, symptoms or a period.', []],
+  ['Every day counts, with or without a period.', createDays('2027-03-01', 3, { pain: 4 })],
+  ['Predictions need cycles of 21 to 45 days.', createPeriodDays([50, 62, 48], '2027-03-01')],
   ['Day 5 of your period', createPeriodDays([28, 30], '2027-03-14')],
   ['Log more periods', createPeriodDays([28], '2027-03-01')],
   ['Next period in about 12 days', createPeriodDays([28, 30], '2027-03-01')],

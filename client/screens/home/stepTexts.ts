@@ -16,7 +16,7 @@ export const STEP_TEXTS: Record<StepId, StepText> = {
   wellness: {
     title: 'Wellness test',
     available: {
-      description: 'A free, one-minute look at your periods.',
+      description: 'A free, one-minute symptom check.',
       actionLabel: 'Start the test',
     },
     inProgress: { description: 'Your answers so far are saved.', actionLabel: 'Continue the test' },
@@ -31,6 +31,7 @@ export const STEP_TEXTS: Record<StepId, StepText> = {
       description: 'Your answers so far are saved.',
       actionLabel: 'Continue the questionnaire',
     },
+    lockReason: 'With Avens Plus',
   },
   consultation: {
     title: 'Talk to a midwife',

@@ -1,4 +1,5 @@
-import { findPeriods } from '@/lib/cycle/periods';
+import { isLoggedDay } from '@/lib/cycle/loggedDay';
+import { findPeriods, MAX_CYCLE_LENGTH, MIN_CYCLE_LENGTH } from '@/lib/cycle/periods';
 import { getCycleStatus } from '@/lib/cycle/status';
 import { countDaysBetween } from '@/lib/date/calendarDate';
 import { formatDate } from '@/lib/date/formatDate';
@@ -32,7 +33,9 @@ export function buildTodayContent(cycleDays: CycleDay[], today: CalendarDate): T
     return {
       ring: { icon: 'droplet' },
       title: 'How do you feel?',
-      detail: 'Log a period to see your cycle day.',
+      detail: cycleDays.some(isLoggedDay)
+        ? 'Every day counts, with or without a period.'
+        : 'Log pain, symptoms or a period.',
     };
   }
   if (status.kind === 'no_recent_period') {
@@ -54,7 +57,14 @@ export function buildTodayContent(cycleDays: CycleDay[], today: CalendarDate): T
     case 'on_period':
       return { ring, title: `Day ${cycleDayNumber} of your period` };
     case 'no_prediction':
-      return { ring, title: 'Log more periods', detail: 'There is no prediction yet.' };
+      return {
+        ring,
+        title: 'Log more periods',
+        detail:
+          status.forecast.reason === 'cycles_out_of_range'
+            ? `Predictions need cycles of ${MIN_CYCLE_LENGTH} to ${MAX_CYCLE_LENGTH} days.`
+            : 'There is no prediction yet.',
+      };
     case 'overdue':
       return { ring, title: `Period expected ${formatCount(status.daysOverdue, 'day')} ago` };
     case 'expected':
