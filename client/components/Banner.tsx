@@ -15,9 +15,19 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** Reads `message` aloud, for the outcome of an action. */
+  isAnnounced?: boolean;
 }
 
-export function Banner({ message, title, tone = 'warning', icon = 'info', action }: BannerProps) {
+export function Banner({
+  message,
+  title,
+  tone = 'warning',
+  icon = 'info',
+  action,
+  isAnnounced,
+}: BannerProps) {
+  useAnnouncement(isAnnounced ? message : undefined);
   const { background, text } = TONES[tone];
   const backgroundColor = useColors()[background];
   return (
@@ -48,12 +58,11 @@ export function Banner({ message, title, tone = 'warning', icon = 'info', action
 
 /** Explains a failed action, and renders nothing without an error. */
 export function ErrorBanner({ error }: { error: unknown }) {
-  const message = error ? getErrorMessage(error) : undefined;
-  useAnnouncement(message);
-  if (!message) return null;
+  if (!error) return null;
+  const message = getErrorMessage(error);
   return getErrorCode(error) === 'offline' ? (
-    <Banner icon="cloud-off" message={message} />
+    <Banner isAnnounced icon="cloud-off" message={message} />
   ) : (
-    <Banner tone="primary" icon="alert-circle" message={message} />
+    <Banner isAnnounced tone="primary" icon="alert-circle" message={message} />
   );
 }

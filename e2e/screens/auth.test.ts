@@ -14,6 +14,12 @@ test('sign-in', async ({ page }) => {
   await captureScreen(getText(page, 'Check your email'), 'auth-code');
   await page.getByLabel('Six-digit code').fill('999999');
   await captureScreen(page.getByRole('alert'), 'auth-code-error');
+  await getButton(page, 'Change email address').click();
+  await page.route('**/auth/code', (route) =>
+    route.fulfill({ status: 429, json: { code: 'rate_limited' } }),
+  );
+  await getButton(page, 'Send me a code').click();
+  await captureScreen(getButton(page, 'Enter my code'), 'auth-welcome-rate-limited');
 });
 
 test('profile setup', async ({ page }) => {

@@ -6,6 +6,8 @@ import { Disc } from '@/components/Disc';
 import { Column } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { TextLink } from '@/components/TextLink';
+import { useIsCompact } from '@/components/useIsCompact';
 import { SPACING } from '@/constants/theme';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '@/hooks/useSignIn';
 import { getErrorCode } from '@/lib/errors/AppError';
@@ -15,8 +17,9 @@ import type { ScreenProps } from '@/navigation/types';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { ResendButton } from './ResendButton';
 
-export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
+export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'>) {
   const { email } = route.params;
+  const isCompact = useIsCompact();
   const [code, setCode] = useState('');
   const [resendCount, setResendCount] = useState(0);
   const verification = useVerifyCodeMutation(email);
@@ -54,8 +57,8 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
         </>
       }
     >
-      <Column align="center" gap="md" style={{ paddingVertical: SPACING.lg }}>
-        <Disc icon="mail" size={72} />
+      <Column align="center" gap="md" style={!isCompact && { paddingVertical: SPACING.lg }}>
+        {!isCompact && <Disc icon="mail" size={72} />}
         <Text role="heading" variant="title" align="center">
           Check your email
         </Text>
@@ -73,9 +76,12 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
       {codeRequest.isSuccess && (
         <Banner tone="success" icon="check" message="A new code is on its way." />
       )}
-      <Text variant="caption" color="textSecondary" align="center">
-        Not there? Look in your spam folder.
-      </Text>
+      <Column align="center" gap="lg">
+        <Text variant="caption" color="textSecondary" align="center">
+          Not there? Look in your spam folder.
+        </Text>
+        <TextLink label="Change email address" onPress={navigation.goBack} />
+      </Column>
     </Screen>
   );
 }

@@ -3,15 +3,16 @@ import { useWindowDimensions } from 'react-native';
 
 import { Bouquet } from '@/components/artwork/Bouquet';
 import { Flower } from '@/components/artwork/Flower';
-import { ErrorBanner } from '@/components/Banner';
+import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
+import { useIsCompact } from '@/components/useIsCompact';
 import { useSessionState } from '@/hooks/useSession';
 import { useRequestCodeMutation } from '@/hooks/useSignIn';
-import { AppError } from '@/lib/errors/AppError';
+import { AppError, getErrorCode } from '@/lib/errors/AppError';
 import type { ScreenProps } from '@/navigation/types';
 import { SignInCodeInputSchema } from '@/services/api/generated/schemas.gen';
 
@@ -19,10 +20,14 @@ import { AppleSignInButton } from './AppleSignInButton';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { height } = useWindowDimensions();
+  const isCompact = useIsCompact();
   const session = useSessionState();
   const [emailText, setEmailText] = useState('');
   const codeRequest = useRequestCodeMutation();
   const wasSignedOut = session.status === 'signedOut' && session.wasRefused && codeRequest.isIdle;
+  // A code sent earlier stays valid while the server refuses to send another.
+  const rateLimitedEmail =
+    getErrorCode(codeRequest.error) === 'rate_limited' ? codeRequest.variables : undefined;
 
   function requestCode() {
     if (codeRequest.isPending) return;
@@ -34,9 +39,24 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     <Screen
       chrome="none"
       background="heroBackground"
+      isFooterInline={isCompact}
       footer={
         <>
-          <ErrorBanner error={wasSignedOut ? new AppError('invalid_session') : codeRequest.error} />
+          {rateLimitedEmail ? (
+            <Banner
+              icon="clock"
+              message="We cannot send another code just yet. The last one you got works for 10 minutes."
+              action={{
+                label: 'Enter my code',
+                onPress: () => navigation.navigate('SignInCode', { email: rateLimitedEmail }),
+              }}
+              isAnnounced
+            />
+          ) : (
+            <ErrorBanner
+              error={wasSignedOut ? new AppError('invalid_session') : codeRequest.error}
+            />
+          )}
           <TextField
             label="Email address"
             isLabelHidden

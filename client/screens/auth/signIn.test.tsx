@@ -57,6 +57,25 @@ test('a new code can be requested after a minute', async () => {
   expect(await screen.findByText('A new code is on its way.')).toBeVisible();
 });
 
+test('a mistyped address can be edited', async () => {
+  await renderWelcome();
+  await requestCode();
+
+  await pressButton('Change email address');
+
+  expect(await screen.findByLabelText('Email address')).toHaveDisplayValue('maya@example.com');
+});
+
+test('an earlier code can be entered while requests are rate limited', async () => {
+  await renderWelcome({ 'POST /auth/code': createProblem(429, 'rate_limited') });
+  await requestCode();
+
+  await pressButton('Enter my code');
+  await typeText('Six-digit code', '004217');
+
+  expect(await screen.findByText('Hello, Maya')).toBeVisible();
+});
+
 test('an empty address is explained', async () => {
   await renderWelcome();
 
