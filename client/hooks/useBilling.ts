@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { AppError } from '@/lib/errors/AppError';
+import { AppError, getErrorCode } from '@/lib/errors/AppError';
 import type { ReceiptInput, Subscription } from '@/services/api/generated';
 import { SUBSCRIPTION_QUERY_KEY } from '@/services/api/queryClient';
 
@@ -9,7 +9,8 @@ import { useAccount } from './useSession';
 
 const RECEIPT_CHECK_INTERVAL_MS = 5 * 60_000;
 
-export type PurchaseOutcome = 'subscribed' | 'cancelled' | 'pending' | 'notFound';
+/** `unverified`: the store completed the purchase, and the server has not recorded it yet. */
+export type PurchaseOutcome = 'subscribed' | 'cancelled' | 'pending' | 'unverified' | 'notFound';
 
 export function usePriceQuery() {
   const { billing } = useServices();
@@ -25,24 +26,38 @@ export function usePurchaseMutation() {
   const { api, userId, queryClient } = useAccount();
   const verifyReceipt = useReceiptVerifier();
 
+  async function verifyPurchase(receipt: ReceiptInput): Promise<PurchaseOutcome> {
+    try {
+      const { status } = await verifyReceipt(receipt);
+      return status === 'expired' ? 'notFound' : 'subscribed';
+    } catch (error) {
+      const code = getErrorCode(error);
+      if (code === 'invalid_receipt' || code === 'purchase_in_use') throw error;
+      return code === 'purchase_pending' ? 'pending' : 'unverified';
+    }
+  }
+
   return useMutation({
-    async mutationFn(action: 'subscribe' | 'restore'): Promise<PurchaseOutcome> {
+    async mutationFn(action: 'subscribe' | 'restore' | 'recheck'): Promise<PurchaseOutcome> {
       // Asking the server first avoids charging someone who is offline or already subscribed.
       const { data: current } = await api.getSubscription();
       queryClient.setQueryData(SUBSCRIPTION_QUERY_KEY, current);
-      if (current.status === 'active') return 'subscribed';
+      if (current.status === 'active' || current.status === 'grace') return 'subscribed';
 
-      let receipt: ReceiptInput | null;
-      if (action === 'subscribe') {
-        const result = await billing.purchase(userId).catch(throwStoreRefusal);
-        if (result.status !== 'purchased') return result.status;
-        receipt = result.receipt;
-      } else {
-        receipt = await billing.restore().catch(throwStoreRefusal);
+      switch (action) {
+        case 'subscribe': {
+          const result = await billing.purchase(userId).catch(throwStoreRefusal);
+          return result.status === 'purchased' ? verifyPurchase(result.receipt) : result.status;
+        }
+        case 'restore': {
+          const receipt = await billing.restore().catch(throwStoreRefusal);
+          return receipt ? verifyPurchase(receipt) : 'notFound';
+        }
+        case 'recheck': {
+          const { status, receipt } = await billing.currentStatus(userId).catch(throwStoreRefusal);
+          return receipt && status !== 'expired' ? verifyPurchase(receipt) : 'pending';
+        }
       }
-      return receipt && (await verifyReceipt(receipt)).status !== 'expired'
-        ? 'subscribed'
-        : 'notFound';
     },
   });
 }

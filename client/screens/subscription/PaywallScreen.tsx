@@ -3,11 +3,9 @@ import { useEffect } from 'react';
 
 import { Bouquet } from '@/components/artwork/Bouquet';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { playSuccessHaptic } from '@/components/haptics';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
-import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
@@ -18,6 +16,7 @@ import { useServices } from '@/hooks/useServices';
 import { useIsEntitled, useSubscriptionQuery } from '@/hooks/useSubscription';
 import type { ScreenProps } from '@/navigation/types';
 
+import { BenefitList } from './BenefitList';
 import { Price } from './Price';
 import { PurchaseNotice } from './PurchaseNotice';
 
@@ -30,6 +29,10 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const isFocused = useIsFocused();
   const isCompact = useIsCompact();
   const pendingAction = purchase.isPending ? purchase.variables : undefined;
+  const isAwaitingConfirmation =
+    purchase.data === 'pending' ||
+    purchase.data === 'unverified' ||
+    purchase.variables === 'recheck';
 
   useEffect(() => {
     if (!isEntitled || !isFocused) return;
@@ -52,21 +55,30 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
             size="small"
             label="Restore"
             isBusy={pendingAction === 'restore'}
-            isDisabled={pendingAction === 'subscribe'}
+            isDisabled={purchase.isPending && pendingAction !== 'restore'}
             onPress={() => purchase.mutate('restore')}
           />
         </Row>
       }
+      isFooterInline={isCompact}
       footer={
         <Column gap="md">
           <PurchaseNotice outcome={purchase.data} error={purchase.error} />
-          <Price query={priceQuery} />
-          <Button
-            label="Subscribe"
-            isBusy={pendingAction === 'subscribe'}
-            isDisabled={!priceQuery.data || pendingAction === 'restore'}
-            onPress={() => purchase.mutate('subscribe')}
-          />
+          {!isAwaitingConfirmation && <Price query={priceQuery} />}
+          {isAwaitingConfirmation ? (
+            <Button
+              label="Check again"
+              isBusy={pendingAction === 'recheck'}
+              onPress={() => purchase.mutate('recheck')}
+            />
+          ) : (
+            <Button
+              label="Subscribe"
+              isBusy={pendingAction === 'subscribe'}
+              isDisabled={!priceQuery.data || pendingAction === 'restore'}
+              onPress={() => purchase.mutate('subscribe')}
+            />
+          )}
           <Row gap="xxl" justify="center">
             <TextLink
               label="Terms"
@@ -84,44 +96,21 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
     >
       <Column align="center" justify="center" gap="xs" style={{ flexGrow: 1 }}>
         {!isCompact && <Bouquet size={168} />}
-        <Text role="heading" variant="title" color="onHero" style={{ marginTop: SPACING.sm }}>
+        <Text
+          role="heading"
+          variant="title"
+          color="onHero"
+          style={!isCompact && { marginTop: SPACING.sm }}
+        >
           Avens Plus
         </Text>
         <Text color="onHeroSecondary" align="center">
           {hasLapsed
             ? 'Your subscription has ended. What you recorded is still yours to read and export.'
-            : 'Everything you need to be heard.'}
+            : 'Booking, advice and quizzes stay free.'}
         </Text>
       </Column>
-      <Card gap="lg">
-        <ListRow
-          isDense
-          icon="activity"
-          tone="primary"
-          title="Your risk score"
-          subtitle="What your symptoms suggest"
-        />
-        <ListRow
-          isDense
-          icon="calendar"
-          title="Cycle and symptom diary"
-          subtitle="Works without a connection"
-        />
-        <ListRow
-          isDense
-          icon="bell"
-          tone="success"
-          title="Treatment reminders"
-          subtitle="Discreet on your lock screen"
-        />
-        <ListRow
-          isDense
-          icon="trending-up"
-          tone="warning"
-          title="Trends for your doctor"
-          subtitle="See how pain follows your cycle"
-        />
-      </Card>
+      <BenefitList />
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ export function Price({ query }: { query: QueryState<string> }) {
           a month
         </Text>
         <Text variant="caption" color="onHeroSecondary" align="center">
-          Renews monthly. Cancel any time in your store.
+          Renews monthly. Cancel any time.
         </Text>
       </Column>
     );

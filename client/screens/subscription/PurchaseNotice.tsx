@@ -12,11 +12,33 @@ export function PurchaseNotice({
 }) {
   switch (outcome) {
     case 'cancelled':
-      return <Banner tone="neutral" message="Purchase cancelled. You have not been charged." />;
+      return (
+        <Banner
+          isAnnounced
+          tone="neutral"
+          message="Purchase cancelled. You have not been charged."
+        />
+      );
     case 'pending':
-      return <Banner icon="clock" message={getErrorMessage(new AppError('purchase_pending'))} />;
+      return (
+        <Banner
+          isAnnounced
+          icon="clock"
+          message={getErrorMessage(new AppError('purchase_pending'))}
+        />
+      );
+    case 'unverified':
+      return (
+        <Banner
+          isAnnounced
+          icon="clock"
+          message="Your purchase is safe, but we could not confirm it yet. You do not need to pay again."
+        />
+      );
     case 'notFound':
-      return <Banner message="There is no active subscription on this store account." />;
+      return (
+        <Banner isAnnounced message="There is no active subscription on this store account." />
+      );
     default:
       return <ErrorBanner error={error} />;
   }
