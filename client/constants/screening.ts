@@ -28,7 +28,7 @@ export const BAND_TONES: Record<Band, Tone> = {
 
 export const BAND_EXPLANATIONS: Record<QuestionnaireKind, Record<Band, string>> = {
   wellness: {
-    low: 'You reported few period problems. That does not rule out endometriosis, so ask about anything that worries you.',
+    low: 'A low result does not rule out endometriosis. Ask about any pain or bleeding that worries you.',
     moderate: 'Your periods are affecting your life. It is worth looking more closely at why.',
     high: 'Your periods are taking a real toll. That is not something you have to put up with.',
   },

@@ -23,25 +23,50 @@ export const EMERGENCY_NUMBERS = new Map(
   ),
 );
 
-export const EMERGENCY_SIGNS = [
-  'Sudden, severe or fast-growing pain in your belly or pelvis, above all if you could be pregnant',
-  'Pain with fainting or very heavy bleeding',
-  'Soaking a pad or tampon every hour for over two hours, and feeling dizzy or breathless',
-  'Chest pain, trouble breathing, coughing blood, slurred speech or weakness on one side',
-  'A high fever, rash or faintness while using a tampon. Take it out first',
-  'Pain and being unable to pee, poo or keep fluids down',
-  'Feeling that you might end your life',
+export interface WarningSign {
+  title: string;
+  detail?: string;
+}
+
+export const EMERGENCY_SIGNS: WarningSign[] = [
+  {
+    title: 'Sudden or severe pain',
+    detail: 'Or fast-growing pain, in your belly or pelvis. Above all if you could be pregnant',
+  },
+  { title: 'Pain with fainting' },
+  {
+    title: 'Very heavy bleeding',
+    detail:
+      'With pain, dizziness or breathlessness. For example, a pad or tampon an hour for over two hours',
+  },
+  { title: 'Chest pain or trouble breathing', detail: 'Or coughing up blood' },
+  { title: 'Slurred speech', detail: 'Or weakness on one side' },
+  {
+    title: 'Feeling ill with a tampon in',
+    detail: 'A high fever, rash or faintness. Take it out first',
+  },
+  { title: 'Pain and unable to pee or poo', detail: 'Or to keep fluids down' },
+  { title: 'Feeling you might end your life' },
 ];
 
-export const SAME_DAY_SIGNS = [
-  'You could be pregnant and have bleeding, pain on one side or pain at the tip of your shoulder',
-  'Pelvic pain with a fever or chills',
-  'A painful or swollen calf, or a new headache, while on the combined pill, patch or ring',
+export const SAME_DAY_SIGNS: WarningSign[] = [
+  {
+    title: 'Bleeding, if you could be pregnant',
+    detail: 'Or pain on one side or at the tip of your shoulder',
+  },
+  { title: 'Pelvic pain with a fever or chills' },
+  {
+    title: 'A painful or swollen calf',
+    detail: 'Or a new headache, while on the combined pill, patch or ring',
+  },
 ];
 
-export const PROMPT_APPOINTMENT_SIGNS = [
-  'Blood in your pee or poo',
-  'Bleeding after sex, between periods or after menopause',
-  'Period pain that is new, getting worse or not eased by painkillers',
-  'A lump, a belly that stays swollen, or weight loss you cannot explain',
+export const PROMPT_APPOINTMENT_SIGNS: WarningSign[] = [
+  { title: 'Blood in your pee or poo' },
+  { title: 'Unexpected bleeding', detail: 'After sex, between periods or after menopause' },
+  { title: 'New or worsening period pain', detail: 'Or pain that painkillers do not ease' },
+  {
+    title: 'A lump or lasting swelling',
+    detail: 'In your belly, or weight loss you cannot explain',
+  },
 ];

@@ -31,7 +31,9 @@ test('wellness test', async ({ page, context }) => {
   await captureScreen(page.getByRole('alert'), 'screening-review-offline');
   await context.setOffline(false);
   await getButton(page, 'See my result').click();
-  await captureScreen(getButton(page, 'See your advice'), 'screening-result-wellness');
+  await captureScreen(getText(page, 'out of 100'), 'screening-result-wellness');
+  await getButton(page, 'Close').click();
+  await captureScreen(getText(page, '1 of 5 done'), 'home-free');
 });
 
 test('high risk score', async ({ page, context }) => {
@@ -41,7 +43,7 @@ test('high risk score', async ({ page, context }) => {
   await signIn(page, subscriber);
   await captureScreen(getText(page, '2 of 5 done'), 'home-long-name');
   await getButton(page, /Risk score/).click();
-  await captureScreen(getButton(page, 'See your advice'), 'screening-result-high');
+  await captureScreen(getText(page, 'out of 100'), 'screening-result-high');
   await captureScreen(getButton(page, 'Take it again'), 'screening-result-sections');
   await getButton(page, 'Your answers').click();
   await captureScreen(getText(page, 'Risk score 65'), 'screening-answers');
@@ -53,6 +55,7 @@ test('high risk score', async ({ page, context }) => {
   await captureScreen(page.getByRole('alert'), 'home-offline');
   await getButton(page, 'When to get help now').click();
   await captureScreen(getButton(page, 'Call 15'), 'advice-urgent-care');
+  await captureScreen(getText(page, 'not an emergency service'), 'advice-urgent-care-end');
 });
 
 test('low risk score', async ({ page }) => {
@@ -60,7 +63,7 @@ test('low risk score', async ({ page }) => {
   await submitQuestionnaire(subscriber, 'risk', { bowel_pain: 'most' });
   await signIn(page, subscriber);
   await getButton(page, /Risk score/).click();
-  await captureScreen(getButton(page, 'See your advice'), 'screening-result-low');
+  await captureScreen(getText(page, 'out of 100'), 'screening-result-low');
 });
 
 test('paywall', async ({ page }) => {
@@ -75,13 +78,17 @@ test('paywall', async ({ page }) => {
   await captureScreen(getText(page, '€4.99'), 'paywall');
   for (const [purchaseOutcome, message] of Object.entries({
     cancelled: 'cancelled',
-    pending: 'approval',
     refused: 'could not complete',
+    pending: 'approval',
   })) {
     await setBilling({ purchaseOutcome });
     await getButton(page, 'Subscribe').click();
     await captureScreen(getText(page, message), `paywall-${purchaseOutcome}`);
   }
+  await page.route('**/subscription/verify', (route) => route.abort());
+  await setBilling({ status: 'active' });
+  await getButton(page, 'Check again').click();
+  await captureScreen(getText(page, 'could not confirm'), 'paywall-unverified');
 });
 
 test('loading, failed and empty', async ({ page }) => {

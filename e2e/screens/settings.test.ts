@@ -17,6 +17,13 @@ test('patient settings', async ({ page, context }) => {
   await captureScreen(getButton(page, 'Delete my account'), 'settings-delete');
 });
 
+test('personal details', async ({ page }) => {
+  await signIn(page, await createPatient());
+  await openSettings(page);
+  await getButton(page, /Personal details/).click();
+  await captureScreen(getText(page, 'You sign in with'), 'settings-profile');
+});
+
 test('midwife account', async ({ page }) => {
   await signIn(page, await createMidwife());
   await openTab(page, 'Account');

@@ -3,17 +3,19 @@ import { useState } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import type { IconName } from '@/components/Icon';
-import { Row } from '@/components/Layout';
+import { Icon, type IconName } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { type Tone, TONES } from '@/constants/theme';
+import { SPACING, type Tone, TONES } from '@/constants/theme';
 import {
   EMERGENCY_NUMBERS,
   EMERGENCY_SIGNS,
   PROMPT_APPOINTMENT_SIGNS,
   SAME_DAY_SIGNS,
+  type WarningSign,
 } from '@/constants/urgentCare';
 import { useServices } from '@/hooks/useServices';
 import { useUser } from '@/hooks/useUser';
@@ -23,8 +25,7 @@ export function UrgentCareScreen() {
   return (
     <Screen footer={<EmergencyCall />}>
       <Text color="textSecondary">
-        Never put these signs down to your period or to endometriosis. Avens is not an emergency
-        service.
+        Never put these signs down to your period or to endometriosis.
       </Text>
       <SignsCard
         icon="phone-call"
@@ -47,6 +48,9 @@ export function UrgentCareScreen() {
         subtitle="In the next few days"
         signs={PROMPT_APPOINTMENT_SIGNS}
       />
+      <Text variant="caption" color="textSecondary" align="center">
+        Avens is not an emergency service.
+      </Text>
     </Screen>
   );
 }
@@ -90,21 +94,29 @@ interface SignsCardProps {
   tone: Tone;
   title: string;
   subtitle: string;
-  signs: string[];
+  signs: WarningSign[];
 }
 
-function SignsCard({ signs, ...heading }: SignsCardProps) {
+function SignsCard({ icon, tone, title, subtitle, signs }: SignsCardProps) {
+  const { background, icon: color } = TONES[tone];
   return (
-    <Card>
-      <ListRow isDense {...heading} />
-      {signs.map((sign) => (
-        <Row key={sign} gap="md" align="flex-start">
-          <Text aria-hidden weight="bold" color={TONES[heading.tone].icon}>
-            •
+    <Card background={background} style={{ gap: 0, padding: 0 }}>
+      <Row gap="md" style={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md }}>
+        <Icon name={icon} size={22} color={color} />
+        <Column grow>
+          <Text role="heading" variant="subheading" color={color}>
+            {title}
           </Text>
-          <Text grow>{sign}</Text>
-        </Row>
-      ))}
+          <Text variant="caption" color={color}>
+            {subtitle}
+          </Text>
+        </Column>
+      </Row>
+      <ListCard>
+        {signs.map((sign) => (
+          <ListRow key={sign.title} title={sign.title} subtitle={sign.detail} />
+        ))}
+      </ListCard>
     </Card>
   );
 }

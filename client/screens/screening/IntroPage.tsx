@@ -13,7 +13,8 @@ const INTROS = {
   wellness: {
     illustration: 'questionnaire',
     title: 'How are your periods, really?',
-    message: 'A quick check of how much they affect your life, and whether to look further.',
+    message:
+      'A quick check of how pain and bleeding affect your life, even if your periods have stopped.',
   },
   risk: {
     illustration: 'score',
@@ -23,16 +24,16 @@ const INTROS = {
   },
 } as const;
 
-export function IntroPage({
-  questionnaire,
-  onStart,
-}: {
+interface IntroPageProps {
   questionnaire: QuestionnaireVersion;
+  hasDraft: boolean;
   onStart: () => void;
-}) {
+}
+
+export function IntroPage({ questionnaire, hasDraft, onStart }: IntroPageProps) {
   const questionCount = questionnaire.questions.length;
   return (
-    <Screen footer={<Button label="Start" onPress={onStart} />}>
+    <Screen footer={<Button label={hasDraft ? 'Continue' : 'Start'} onPress={onStart} />}>
       <EmptyState {...INTROS[questionnaire.kind]} />
       <ListCard>
         <ListRow

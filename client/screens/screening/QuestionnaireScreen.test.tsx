@@ -89,6 +89,20 @@ test('a draft continues on the version it started on', async () => {
   expect(await screen.findByText('2 of 3')).toBeVisible();
 });
 
+test('a draft that arrives during the intro resumes at its first unanswered question', async () => {
+  const { server } = await renderQuestionnaire();
+  await screen.findByText('Start');
+  await setOnline(false);
+  server.routes['GET /submissions'] = ({ query }) => ({
+    submissions: query.status === 'draft' ? [{ ...COMPLETE_DRAFT, answers: { q1: 'no' } }] : [],
+  });
+  await setOnline(true);
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText('Question 2?')).toBeVisible();
+});
+
 test('an answer changed in the review is submitted', async () => {
   const { server } = await resumeDraft();
 

@@ -45,7 +45,13 @@ function QuestionnairePages({ questionnaire }: { questionnaire: QuestionnaireVer
     );
   }
   if (pageIndex < 0 || !draft)
-    return <IntroPage questionnaire={questionnaire} onStart={() => setRequestedIndex(0)} />;
+    return (
+      <IntroPage
+        questionnaire={questionnaire}
+        hasDraft={draft !== undefined}
+        onStart={() => setRequestedIndex(firstUnansweredIndex)}
+      />
+    );
   return (
     <ReviewPage
       questions={questions}

@@ -10,9 +10,11 @@ import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
+import { useIsCompact } from '@/components/useIsCompact';
 import { BAND_EXPLANATIONS, BAND_LABELS, BAND_TONES, RESULT_NAMES } from '@/constants/screening';
 import { useDraft, useOpenQuestionnaire } from '@/hooks/useQuestionnaire';
 import { useResultQuery } from '@/hooks/useResults';
+import { useIsEntitled } from '@/hooks/useSubscription';
 import { formatDate } from '@/lib/date/formatDate';
 import type { ScreeningResult } from '@/lib/screening/results';
 import type { ScreenProps } from '@/navigation/types';
@@ -35,6 +37,8 @@ function ResultDetails({
 }: { result: ScreeningResult } & Pick<ScreenProps<'Result'>, 'navigation'>) {
   const { kind, band } = result;
   const openQuestionnaire = useOpenQuestionnaire();
+  const isCompact = useIsCompact();
+  const isEntitled = useIsEntitled();
   const hasDraft = useDraft(kind) !== undefined;
   const offersRiskScore = kind === 'wellness' && band !== 'low';
   const openBooking = () => navigation.navigate('Booking');
@@ -42,24 +46,31 @@ function ResultDetails({
     () => navigation.setOptions({ title: `Your ${RESULT_NAMES[kind].toLowerCase()}` }),
     [navigation, kind],
   );
+  const adviceButton = (
+    <Button
+      variant={isCompact ? 'secondary' : 'plain'}
+      size="small"
+      label="See your advice"
+      onPress={() =>
+        navigation.popTo('PatientTabs', { screen: 'Learn', params: { section: 'advice' } })
+      }
+    />
+  );
 
   return (
     <Screen
       footer={
         <>
           {offersRiskScore ? (
-            <Button label="Get your risk score" onPress={() => openQuestionnaire('risk')} />
+            <Button
+              label="Get your risk score"
+              icon={isEntitled ? undefined : 'lock'}
+              onPress={() => openQuestionnaire('risk')}
+            />
           ) : (
             <Button label="Book a consultation" onPress={openBooking} />
           )}
-          <Button
-            variant="plain"
-            size="small"
-            label="See your advice"
-            onPress={() =>
-              navigation.popTo('PatientTabs', { screen: 'Learn', params: { section: 'advice' } })
-            }
-          />
+          {!isCompact && adviceButton}
         </>
       }
     >
@@ -72,7 +83,18 @@ function ResultDetails({
         </Text>
       </Card>
       <Disclaimer />
+      {isCompact && adviceButton}
       {result.shouldSeeProfessional && <FlaggedAnswersCard answers={result.answerDetails} />}
+      {offersRiskScore && (
+        <ListCard>
+          <ListRow
+            icon="heart"
+            title="Book a consultation"
+            subtitle="This result is all you need"
+            onPress={openBooking}
+          />
+        </ListCard>
+      )}
       <Card>
         <Text role="heading" variant="subheading">
           What shaped your {kind === 'risk' ? 'score' : 'result'}
@@ -88,7 +110,8 @@ function ResultDetails({
         ))}
         <Text variant="caption" color="textSecondary">
           These points add up what you reported. They are not the chance that you have
-          endometriosis.
+          endometriosis. Questions that do not apply to you, on periods or sex for example, add no
+          points, so the number can understate your symptoms.
         </Text>
       </Card>
       <ListCard>
@@ -97,9 +120,6 @@ function ResultDetails({
           title="Your answers"
           onPress={() => navigation.navigate('ResultAnswers', { submissionId: result.id })}
         />
-        {offersRiskScore && (
-          <ListRow icon="heart" title="Book a consultation" onPress={openBooking} />
-        )}
         <ListRow
           icon="refresh-cw"
           title={hasDraft ? 'Continue your retake' : 'Take it again'}
