@@ -1,5 +1,8 @@
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 
+/** A ciphertext starts with its 12-byte IV, which is a whole number of base64 groups. */
+const ENCODED_IV_LENGTH = 16;
+
 export interface Cipher {
   encryptText(plaintext: string): Promise<string>;
   /** Rejects when `ciphertext` was altered or sealed with another key. */
@@ -26,8 +29,15 @@ export const cipher: CipherService = {
         return sealedData.combined('base64');
       },
       async decryptText(ciphertext) {
-        const bytes = await aesDecryptAsync(AESSealedData.fromCombined(ciphertext), key);
-        return new TextDecoder().decode(bytes);
+        // On Android, `fromCombined` rejects the base64 string that its type allows.
+        const sealedData = AESSealedData.fromParts(
+          ciphertext.slice(0, ENCODED_IV_LENGTH),
+          ciphertext.slice(ENCODED_IV_LENGTH),
+        );
+        const bytes = await aesDecryptAsync(sealedData, key);
+        // Before Android 10, `bytes` ends with `tagSize` extra zeros.
+        const plaintextSize = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+        return new TextDecoder().decode(bytes.subarray(0, plaintextSize));
       },
     };
   },
