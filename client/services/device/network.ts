@@ -1,4 +1,10 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  type NetworkState,
+  NetworkStateType,
+} from 'expo-network';
+import { AppState } from 'react-native';
 
 export interface NetworkService {
   /** Reports the current state, then each change. Returns the function that unsubscribes. */
@@ -7,9 +13,17 @@ export interface NetworkService {
 
 export const networkService: NetworkService = {
   watchConnection(listener) {
-    const reportState = (state: NetworkState) => listener(state.isConnected !== false);
-    const subscription = addNetworkStateListener(reportState);
-    void getNetworkStateAsync().then(reportState);
-    return () => subscription.remove();
+    // On Android, `isConnected` is false for a transport that the library does not know, such as USB.
+    const reportState = ({ type }: NetworkState) => listener(type !== NetworkStateType.NONE);
+    const refreshState = () => void getNetworkStateAsync().then(reportState);
+    const subscriptions = [
+      addNetworkStateListener(reportState),
+      // Android hides the network from a restricted background app, and sends no event afterwards.
+      AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') refreshState();
+      }),
+    ];
+    refreshState();
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };
