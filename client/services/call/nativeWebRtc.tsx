@@ -1,7 +1,17 @@
+import { PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, RTCPeerConnection, RTCView, type MediaStream } from 'react-native-webrtc';
 import type { VideoViewProps } from './types';
 import type { WebRtcPrimitives } from './webRtcPrimitives';
+
+const ANDROID_12_API_LEVEL = 31;
+
+/** Without this permission, the call plays on the loudspeaker although earbuds are connected. */
+async function requestBluetoothPermission(): Promise<void> {
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL) {
+    await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
+  }
+}
 
 function NativeVideoView({ stream, isMirrored, isOverlay, style }: VideoViewProps) {
   return (
@@ -18,6 +28,7 @@ function NativeVideoView({ stream, isMirrored, isOverlay, style }: VideoViewProp
 /** Importing this module throws where the native module is absent, as in Expo Go. */
 export const nativeWebRtc: WebRtcPrimitives = {
   async getUserMedia(constraints) {
+    await requestBluetoothPermission();
     const stream = await mediaDevices.getUserMedia(constraints);
     // Routes audio to the loudspeaker or a headset, and keeps the screen on.
     InCallManager.start({ media: 'video' });
