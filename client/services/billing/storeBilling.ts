@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 import { Linking, Platform } from 'react-native';
-import { z } from 'zod';
 
 import type { ReceiptInput, SubscriptionStatus } from '@/services/api/generated';
 
@@ -8,8 +7,6 @@ import type { NativePurchase, StoreBillingModule } from './nativeModule';
 import type { BillingService } from './types';
 
 const PRODUCT_ID = 'avens_plus_monthly';
-
-const transactionSchema = z.object({ originalTransactionId: z.string() });
 
 function toReceiptInput(receipt: string): ReceiptInput {
   return { platform: Platform.OS === 'ios' ? 'ios' : 'android', receipt };
@@ -27,12 +24,13 @@ function getPurchaseStatus({ isEntitled, expiresAtMs }: NativePurchase): Subscri
   return expiresAtMs !== undefined && expiresAtMs <= Date.now() ? 'grace' : 'active';
 }
 
+/** The server has already verified `jws`. */
 function readOriginalTransactionId(jws: string): string {
   const [, base64UrlPayload = ''] = jws.split('.');
   const base64Payload = base64UrlPayload.replaceAll('-', '+').replaceAll('_', '/');
   // Hermes's atob can reject input without padding, which a JWS omits.
   const payload = atob(base64Payload.padEnd(Math.ceil(base64Payload.length / 4) * 4, '='));
-  return transactionSchema.parse(JSON.parse(payload)).originalTransactionId;
+  return (JSON.parse(payload) as { originalTransactionId: string }).originalTransactionId;
 }
 
 function getSubscriptionSettingsUrl(): string {

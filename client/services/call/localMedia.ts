@@ -1,8 +1,7 @@
-import { z } from 'zod';
 import type { LocalStream, VideoConstraints, WebRtcPrimitives } from './webRtcPrimitives';
 
 // react-native-webrtc rejects with a `SecurityError` that is not an instance of Error.
-const permissionErrorSchema = z.object({ name: z.enum(['NotAllowedError', 'SecurityError']) });
+const PERMISSION_ERROR_NAMES = ['NotAllowedError', 'SecurityError'];
 
 type LocalMediaResult =
   { stream: LocalStream } | { stream: null; failure: 'permissionDenied' | 'mediaUnavailable' };
@@ -21,7 +20,7 @@ export async function openLocalMedia(webRtc: WebRtcPrimitives): Promise<LocalMed
     webRtc.releaseStream(stream);
     return { stream: null, failure: 'permissionDenied' };
   } catch (error) {
-    const isDenied = permissionErrorSchema.safeParse(error).success;
+    const isDenied = PERMISSION_ERROR_NAMES.includes((error as Pick<Error, 'name'>).name);
     return { stream: null, failure: isDenied ? 'permissionDenied' : 'mediaUnavailable' };
   }
 }
