@@ -30,3 +30,11 @@ test("a proxy's error page is reported as unavailable", async () => {
 
   await expect(getMe(httpAdapter)).rejects.toMatchObject({ code: 'service_unavailable' });
 });
+
+test('a trailing slash of apiUrl is ignored', async () => {
+  const httpAdapter = jest.fn().mockResolvedValue({ status: 200, data: '{}', headers: {} });
+
+  await createApi({ config: { apiUrl: 'https://api.example.com/' }, httpAdapter }).getMe();
+
+  expect(httpAdapter.mock.calls[0][0].url).toBe('https://api.example.com/me');
+});

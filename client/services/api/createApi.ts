@@ -40,7 +40,7 @@ export function createApi(
   return new Api({
     client: createClient({
       axios: instance,
-      baseURL: services.config.apiUrl,
+      baseURL: services.config.apiUrl.replace(/\/$/, ''),
       auth: authentication?.token,
       throwOnError: true,
     }),
