@@ -21,6 +21,10 @@ export function createDeviceServices({
 }: {
   hasGoogleMapsKey: boolean;
 }): DeviceServices {
+  // A report stays in the cache when the app is killed while another app displays it.
+  fileService
+    .deleteCachedFiles()
+    .catch((error: unknown) => console.warn('Failed to delete cached files', error));
   return {
     appLock: appLockService,
     cipher,
