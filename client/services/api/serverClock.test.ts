@@ -24,3 +24,12 @@ test('a slow response does not move a correct clock', async () => {
 
   expect(clock.getTime()).toBe(100_000);
 });
+
+test('a device clock that is set back does not precede the last server time', async () => {
+  const clock = await loadServerClock(createFakeStorageServices().keyValueStore);
+  clock.recordSample({ sentAt: 100_000, serverTime: 100_000, receivedAt: 100_000 });
+
+  jest.setSystemTime(40_000);
+
+  expect(clock.getTime()).toBe(100_000);
+});

@@ -11,9 +11,12 @@ export interface ServerClock {
 
 export async function loadServerClock(keyValueStore: KeyValueStore): Promise<ServerClock> {
   let offsetMs = Number(await keyValueStore.getItem(OFFSET_KEY)) || 0;
+  let lastServerTime = 0;
   return {
-    getTime: () => Date.now() + offsetMs,
+    // The offset is stale from a change of the device's clock until the next sample.
+    getTime: () => Math.max(Date.now() + offsetMs, lastServerTime),
     recordSample({ sentAt, serverTime, receivedAt }) {
+      lastServerTime = serverTime;
       // Move only as far as the sample proves necessary. Following network jitter could stamp an
       // edit earlier than the one before it.
       const nextOffsetMs = Math.min(
