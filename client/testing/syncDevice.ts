@@ -49,7 +49,7 @@ export async function createSyncDevice(server = createDayServer(), getTime = Dat
     engine: undefined,
     storage: undefined,
     async restartApp() {
-      device.engine?.stop();
+      await device.engine?.stop();
       await device.storage?.close();
       device.storage = await openEncryptedStorage(services, 'user-1');
       device.engine = createSyncEngine(api, device.storage, { getTime });

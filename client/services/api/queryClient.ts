@@ -1,4 +1,4 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import type { EncryptedStorage } from '@/services/storage/encryptedStorage';
 
@@ -8,6 +8,7 @@ export const USER_QUERY_KEY = ['user'];
 export const SUBSCRIPTION_QUERY_KEY = ['subscription'];
 
 const ENTRY_PREFIX = 'query.';
+const USER_ENTRY_NAME = ENTRY_PREFIX + hashKey(USER_QUERY_KEY);
 
 interface PersistedQuery {
   queryKey: QueryKey;
@@ -40,15 +41,32 @@ export function persistQueries(queryClient: QueryClient, storage: EncryptedStora
     queryClient.setQueryData(queryKey, data, { updatedAt: 0 });
   }
 
+  // Includes the writes in progress, which `storage` does not list yet.
+  const patientEntryNames = new Set(
+    storage.listNames().filter((name) => name.startsWith(ENTRY_PREFIX) && name !== USER_ENTRY_NAME),
+  );
+
+  function writeEntry(name: string, value: PersistedQuery | undefined): void {
+    storage
+      .writeEntries({ [name]: value })
+      .catch((error: unknown) => console.warn('Failed to persist a query', error));
+  }
+
   return queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
     const { queryKey, queryHash, meta, state } = event.query;
-    const isPatient = queryClient.getQueryData<User>(USER_QUERY_KEY)?.role === 'patient';
-    const isPersistent = queryKey[0] === USER_QUERY_KEY[0] || (isPatient && !meta?.isTransient);
     const name = ENTRY_PREFIX + queryHash;
-    if (!isPersistent || storage.readEntry<PersistedQuery>(name)?.data === state.data) return;
-    storage
-      .writeEntries({ [name]: { queryKey, data: state.data } })
-      .catch((error: unknown) => console.warn('Failed to persist a query', error));
+    const isPatient = queryClient.getQueryData<User>(USER_QUERY_KEY)?.role === 'patient';
+    if (name !== USER_ENTRY_NAME) {
+      if (!isPatient || meta?.isTransient) return;
+      patientEntryNames.add(name);
+    } else if (!isPatient) {
+      // A new midwife's appointments can arrive before the profile that reports her role.
+      for (const patientEntryName of patientEntryNames) writeEntry(patientEntryName, undefined);
+      patientEntryNames.clear();
+    }
+    if (storage.readEntry<PersistedQuery>(name)?.data !== state.data) {
+      writeEntry(name, { queryKey, data: state.data });
+    }
   });
 }

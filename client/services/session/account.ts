@@ -70,8 +70,8 @@ export async function openAccount(
     }),
     async close() {
       isClosed = true;
-      sync.stop();
       stopPersistence();
+      await sync.stop();
       await storage.close();
     },
   };

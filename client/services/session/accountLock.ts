@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppLockService } from '@/services/device/appLock';
 import type { EncryptedStorage } from '@/services/storage/encryptedStorage';
 
-const ENTRY_NAME = 'isLockEnabled';
+export const LOCK_ENTRY_NAME = 'isLockEnabled';
 
 interface LockState {
   isEnabled: boolean;
@@ -28,7 +28,7 @@ export interface AccountLock {
 export function createAccountLock(appLock: AppLockService, storage: EncryptedStorage): AccountLock {
   // An unreadable setting counts as enabled.
   const isEnabledAtLaunch =
-    storage.readEntry<boolean>(ENTRY_NAME) ?? storage.corruptNames.includes(ENTRY_NAME);
+    storage.readEntry<boolean>(LOCK_ENTRY_NAME) ?? storage.corruptNames.includes(LOCK_ENTRY_NAME);
   const store = createStore<LockState>(() => ({
     isEnabled: isEnabledAtLaunch,
     isLocked: isEnabledAtLaunch,
@@ -66,7 +66,7 @@ export function createAccountLock(appLock: AppLockService, storage: EncryptedSto
     requestUnlock,
     async setEnabled(isEnabled) {
       if (!(await authenticateUser(isEnabled ? 'Turn on app lock' : 'Turn off app lock'))) return;
-      await storage.writeEntries({ [ENTRY_NAME]: isEnabled });
+      await storage.writeEntries({ [LOCK_ENTRY_NAME]: isEnabled });
       store.setState({ isEnabled });
     },
     // `inactive` is ignored: iOS reports it for system overlays, including the biometric prompt.

@@ -10,14 +10,19 @@ export interface Credentials {
   token: string;
 }
 
-export async function loadCredentials(services: CredentialServices): Promise<Credentials | null> {
+/** A null `token` marks a sign-out whose erasure has not finished. */
+type StoredCredentials = Credentials | { userId: string; token: null };
+
+export async function loadCredentials(
+  services: CredentialServices,
+): Promise<StoredCredentials | null> {
   // The iOS keychain outlives an uninstall, while AsyncStorage does not.
   if ((await services.keyValueStore.getItem(INSTALL_MARKER_KEY)) === null) {
     await removeCredentials(services);
     return null;
   }
   const json = await services.secureStore.getItem(CREDENTIALS_KEY);
-  return json === null ? null : (JSON.parse(json) as Credentials);
+  return json === null ? null : (JSON.parse(json) as StoredCredentials);
 }
 
 export async function saveCredentials(
@@ -26,6 +31,10 @@ export async function saveCredentials(
 ): Promise<void> {
   await services.secureStore.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
   await services.keyValueStore.setItem(INSTALL_MARKER_KEY, 'true');
+}
+
+export function removeToken(services: CredentialServices, userId: string): Promise<void> {
+  return services.secureStore.setItem(CREDENTIALS_KEY, JSON.stringify({ userId, token: null }));
 }
 
 export function removeCredentials(services: CredentialServices): Promise<void> {

@@ -1,6 +1,6 @@
 import { createFakeStorageServices } from '@/testing/fakes/storage';
 
-import { openEncryptedStorage } from './encryptedStorage';
+import { eraseEncryptedStorage, openEncryptedStorage } from './encryptedStorage';
 
 async function createServicesWithNote() {
   const services = createFakeStorageServices();
@@ -53,4 +53,21 @@ test('closed storage rejects writes', async () => {
   await expect(storage.writeEntries({ note: 'late' })).rejects.toMatchObject({
     code: 'invalid_session',
   });
+});
+
+test('an entry that Android could not read back is refused', async () => {
+  const storage = await openEncryptedStorage(createFakeStorageServices(), 'user-1');
+
+  await expect(storage.writeEntries({ note: 'é'.repeat(800_000) })).rejects.toMatchObject({
+    code: 'storage_failed',
+  });
+});
+
+test('erasure removes the key when the entries cannot be removed', async () => {
+  const services = await createServicesWithNote();
+  services.keyValueStore.multiRemove.mockRejectedValue(new Error('disk full'));
+
+  await expect(eraseEncryptedStorage(services, 'user-1')).rejects.toThrow('disk full');
+
+  expect(services.secureStore.entries.size).toBe(0);
 });

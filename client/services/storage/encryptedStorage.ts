@@ -5,6 +5,8 @@ import type { Cipher } from './cipher';
 import { createSerialExecutor } from './serialExecutor';
 
 const FORMAT_VERSION = 1;
+/** Android stores a row over 2 MB, and then fails every read that includes it. */
+const MAX_CIPHERTEXT_LENGTH = 1_500_000;
 
 type StorageServices = Pick<Services, 'cipher' | 'keyValueStore' | 'secureStore'>;
 
@@ -12,6 +14,7 @@ type StorageServices = Pick<Services, 'cipher' | 'keyValueStore' | 'secureStore'
 export interface EncryptedStorage {
   /** The entries that failed to decrypt. */
   corruptNames: string[];
+  listNames(): string[];
   readEntry<Value>(name: string): Value | undefined;
   readEntries<Value>(namePrefix: string): Value[];
   /** Writes run in call order. An undefined value removes its entry. */
@@ -51,6 +54,9 @@ export async function openEncryptedStorage(
           await cipher.encryptText(JSON.stringify(value)),
         ]),
     );
+    if (encryptedPairs.some(([, ciphertext]) => ciphertext.length > MAX_CIPHERTEXT_LENGTH)) {
+      throw new Error(`A ciphertext exceeds ${MAX_CIPHERTEXT_LENGTH} characters`);
+    }
     const removedKeys = entries
       .filter(([, value]) => value === undefined)
       .map(([name]) => keyPrefix + name);
@@ -67,6 +73,7 @@ export async function openEncryptedStorage(
   const runSerially = createSerialExecutor();
   return {
     corruptNames,
+    listNames: () => [...values.keys()],
     readEntry: <Value>(name: string) => values.get(name) as Value | undefined,
     readEntries: <Value>(namePrefix: string) =>
       [...values]
@@ -91,9 +98,24 @@ export async function eraseEncryptedStorage(
   services: StorageServices,
   userId: string,
 ): Promise<void> {
-  const storedKeys = await listStoredKeys(services, userId);
-  if (storedKeys.length > 0) await services.keyValueStore.multiRemove(storedKeys);
-  await services.secureStore.removeItem(getEncryptionKeyName(userId));
+  try {
+    await removeEntries(services, userId, () => true);
+  } finally {
+    // Without the key, entries that could not be removed are unreadable.
+    await services.secureStore.removeItem(getEncryptionKeyName(userId));
+  }
+}
+
+/** For a storage that is closed. */
+export async function removeEntries(
+  services: StorageServices,
+  userId: string,
+  matchesName: (name: string) => boolean,
+): Promise<void> {
+  const keys = (await listStoredKeys(services, userId)).filter((key) =>
+    matchesName(key.slice(getKeyPrefix(userId).length)),
+  );
+  if (keys.length > 0) await services.keyValueStore.multiRemove(keys);
 }
 
 /** Generates a key only for empty storage, so that a failed key read never orphans entries. */

@@ -5,6 +5,7 @@ import { buildPartitionEntries } from './partitions';
 import type { PendingChange } from './types';
 
 const CHANGES_PER_ENTRY = 25;
+const ENTRY_INFIX = '.queue.';
 
 /** The changes of one resource that are on disk and not yet acknowledged, oldest first. */
 interface ChangeQueue<Change> {
@@ -13,13 +14,18 @@ interface ChangeQueue<Change> {
   updateChanges(
     update: (changes: PendingChange<Change>[]) => PendingChange<Change>[],
   ): Promise<void>;
+  waitForUpdates(): Promise<void>;
+}
+
+export function isQueueEntry(name: string): boolean {
+  return name.includes(ENTRY_INFIX);
 }
 
 export function loadChangeQueue<Change>(
   resourceName: string,
   storage: EncryptedStorage,
 ): ChangeQueue<Change> {
-  const entryPrefix = `${resourceName}.queue.`;
+  const entryPrefix = resourceName + ENTRY_INFIX;
   const getEntryName = ({ sequence }: PendingChange<Change>) =>
     entryPrefix + Math.floor(sequence / CHANGES_PER_ENTRY);
   const runSerially = createSerialExecutor();
@@ -40,6 +46,7 @@ export function loadChangeQueue<Change>(
         await storage.writeEntries(buildPartitionEntries(nextChanges, difference, getEntryName));
         changes = nextChanges;
       }),
+    waitForUpdates: () => runSerially(() => Promise.resolve()),
   };
 }
 

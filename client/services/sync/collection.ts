@@ -24,7 +24,8 @@ export interface Collection<Item, Change> {
   /** Shows the changes at once and resolves when they are on disk. A failed write undoes them. */
   enqueueChanges(changes: Stamped<Change>[]): Promise<void>;
   /** Uploads the queue, then downloads what changed. */
-  syncChanges(api: Api): Promise<void>;
+  syncChanges(api: Api, options: { retriesRejected: boolean }): Promise<void>;
+  waitForWrites(): Promise<void>;
   countPendingItems(): number;
   discardRejectedChanges(): Promise<void>;
   /** Forgets a record that the server no longer has, with its queued changes. */
@@ -48,7 +49,8 @@ export function loadCollection<Item, Change>(
     const items = new Map(replica.getItems());
     for (const { change } of queue) {
       const key = resource.getKey(change);
-      items.set(key, resource.applyChange(items.get(key), change));
+      const item = resource.applyChange(items.get(key), change);
+      if (item) items.set(key, item);
     }
     return { items, queue, hasPulled: replica.hasPulled() };
   }
@@ -103,13 +105,16 @@ export function loadCollection<Item, Change>(
         store.setState(buildState());
       }
     },
-    async syncChanges(api) {
-      const queue = storedQueue.getChanges();
+    async syncChanges(api, { retriesRejected }) {
+      const queue = storedQueue
+        .getChanges()
+        .filter(({ rejection }) => retriesRejected || !rejection);
       for (let index = 0; index < queue.length; index += UPLOAD_BATCH_SIZE) {
         await syncBatch(api, queue.slice(index, index + UPLOAD_BATCH_SIZE));
       }
       if (queue.length === 0 && (await replica.pullChanges(api))) store.setState(buildState());
     },
+    waitForWrites: storedQueue.waitForUpdates,
     countPendingItems: () =>
       new Set(store.getState().queue.map(({ change }) => resource.getKey(change))).size,
     discardRejectedChanges: () =>

@@ -6,6 +6,7 @@ import type {
   TreatmentChange,
   TreatmentLog,
 } from '@/services/api/generated';
+import { TreatmentSchema } from '@/services/api/generated/schemas.gen';
 
 import type { Resource } from './types';
 
@@ -51,8 +52,11 @@ export const treatmentResource: Resource<Treatment, Omit<TreatmentChange, 'updat
   name: 'treatments',
   getKey: (treatment) => treatment.id,
   getPartition: () => 'all',
-  // The first change of a treatment carries every required field.
-  applyChange: (treatment, change) => ({ ...treatment, ...change }) as Treatment,
+  applyChange(treatment, change) {
+    const fields = { ...treatment, ...change };
+    const isComplete = TreatmentSchema.required.every((name) => name in fields);
+    return isComplete ? (fields as Treatment) : undefined;
+  },
   listFields: Object.keys,
   uploadChanges: async (api, changes) =>
     (await api.saveTreatments({ body: { changes } })).data.results,

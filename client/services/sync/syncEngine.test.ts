@@ -134,3 +134,35 @@ test('a corrupt queue entry is reported', async () => {
 
   expect(device.getStatus().hasLostChanges).toBe(true);
 });
+
+test('saving a change does not upload a rejected one again', async () => {
+  const device = await createDeviceWithRejectedChange('future_date');
+
+  await device.saveDays({ date: '2027-01-08', pain: 1 });
+  await jest.advanceTimersByTimeAsync(0);
+
+  const [{ body }] = device.api.saveCycleDays.mock.lastCall;
+  expect(body.changes).toMatchObject([{ date: '2027-01-08' }]);
+});
+
+test('an edit made after the clock was set back wins over a queued one', async () => {
+  const server = createDayServer();
+  const device = await createOfflineDevice(server);
+  await device.saveDays({ date, pain: 6, flow: 'light' });
+  jest.setSystemTime(Date.now() - 3_600_000);
+  await device.saveDays({ date, pain: 3 });
+  device.api.saveCycleDays.mockImplementation(server.saveCycleDays);
+
+  await device.engine.syncAll();
+
+  expect(device.getDays()[date].pain).toBe(3);
+});
+
+test('an edit of a treatment that is not downloaded shows no partial treatment', async () => {
+  const { engine } = await createSyncDevice();
+  const { treatments } = engine.collections;
+
+  await engine.saveChanges(treatments, [{ id: 'treatment-1', active: false }]);
+
+  expect(treatments.store.getState().items.size).toBe(0);
+});

@@ -5,6 +5,7 @@ import type { Api } from '@/services/api/generated';
 import type { ServerClock } from '@/services/api/serverClock';
 import type { EncryptedStorage } from '@/services/storage/encryptedStorage';
 
+import { isQueueEntry } from './changeQueue';
 import { type Collection, loadCollection } from './collection';
 import {
   cycleDayResource,
@@ -35,11 +36,15 @@ export interface SyncEngine {
     changes: Change[],
     updatedAt?: string,
   ): Promise<void>;
-  /** Uploads and downloads everything. Never rejects: a failure is reported in `status` and retried. */
+  /**
+   * Uploads and downloads everything; only this retries rejected changes.
+   * Never rejects: a failure is reported in `status` and retried.
+   */
   syncAll(): Promise<void>;
   /** Drops what can never upload. Changes that wait for a subscription stay. */
   discardFailedChanges(): Promise<void>;
-  stop(): void;
+  /** Resolves once every change already shown has been written. */
+  stop(): Promise<void>;
 }
 
 // In upload order: a dose refers to its treatment.
@@ -59,7 +64,7 @@ export function createSyncEngine(
 ): SyncEngine {
   const collections = loadCollections(storage);
   const collectionList = Object.values(collections);
-  const corruptQueueNames = storage.corruptNames.filter((name) => name.includes('.queue.'));
+  const corruptQueueNames = storage.corruptNames.filter(isQueueEntry);
   const status = createStore<SyncStatus>(() => ({
     ...summarizeQueues(),
     hasLostChanges: corruptQueueNames.length > 0,
@@ -70,7 +75,7 @@ export function createSyncEngine(
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let latestRun = Promise.resolve();
-  const dueCollections = new Set<unknown>();
+  let isFullSyncDue = false;
 
   function summarizeQueues(): Pick<SyncStatus, 'pendingCount' | 'rejection'> {
     return {
@@ -85,18 +90,26 @@ export function createSyncEngine(
   }
 
   /** Runs never overlap. Requests made during one are served together by the next. */
-  function requestSync(requested: unknown[]): Promise<void> {
-    for (const collection of requested) dueCollections.add(collection);
+  function requestSync(): Promise<void> {
     latestRun = latestRun.then(syncDueCollections);
     return latestRun;
   }
 
+  function syncAll(): Promise<void> {
+    isFullSyncDue = true;
+    return requestSync();
+  }
+
   async function syncDueCollections(): Promise<void> {
-    const due = collectionList.filter((collection) => dueCollections.has(collection));
-    dueCollections.clear();
+    const isFullSync = isFullSyncDue;
+    isFullSyncDue = false;
+    const due = collectionList.filter(
+      ({ store }) => isFullSync || store.getState().queue.some(({ rejection }) => !rejection),
+    );
     if (isStopped || due.length === 0) return;
     try {
-      for (const collection of due) await collection.syncChanges(api);
+      for (const collection of due)
+        await collection.syncChanges(api, { retriesRejected: isFullSync });
       retryDelayMs = FIRST_RETRY_DELAY_MS;
       status.setState({ failure: undefined });
     } catch (error) {
@@ -110,18 +123,18 @@ export function createSyncEngine(
     if (isStopped) return;
     retryTimer = setTimeout(() => {
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-      void requestSync(collectionList);
+      void syncAll();
     }, retryDelayMs);
   }
 
   return {
     collections,
     status,
-    async saveChanges(collection, changes, updatedAt = new Date(clock.getTime()).toISOString()) {
+    async saveChanges(collection, changes, updatedAt = getNextTimestamp(collection, clock)) {
       await collection.enqueueChanges(changes.map((change) => ({ ...change, updatedAt })));
-      void requestSync(collectionList.filter((candidate) => candidate.countPendingItems() > 0));
+      void requestSync();
     },
-    syncAll: () => requestSync(collectionList),
+    syncAll,
     async discardFailedChanges() {
       await Promise.all(collectionList.map((collection) => collection.discardRejectedChanges()));
       // A new change may have replaced a corrupt entry since the storage was opened.
@@ -133,9 +146,24 @@ export function createSyncEngine(
       );
       status.setState({ hasLostChanges: false });
     },
-    stop() {
+    async stop() {
       isStopped = true;
       clearTimeout(retryTimer);
+      await Promise.all(collectionList.map((collection) => collection.waitForWrites()));
     },
   };
+}
+
+/** Never precedes a change that awaits upload, which would win after the clock is set back. */
+function getNextTimestamp<Item, Change>(
+  { store }: Collection<Item, Change>,
+  clock: ServerClock,
+): string {
+  return store
+    .getState()
+    .queue.filter(({ rejection }) => !rejection)
+    .reduce(
+      (latest, { change }) => (change.updatedAt > latest ? change.updatedAt : latest),
+      new Date(clock.getTime()).toISOString(),
+    );
 }

@@ -17,7 +17,8 @@ export interface Resource<Item, Change> {
   getKey(value: Item | Change): string;
   /** Records of one partition share a storage entry. */
   getPartition(item: Item): string;
-  applyChange(item: Item | undefined, change: Change): Item;
+  /** Undefined when `item` is absent and `change` is not enough to create it. */
+  applyChange(item: Item | undefined, change: Change): Item | undefined;
   /** A queued change is dropped when a later one sets all of these. */
   listFields(change: Change): string[];
   /** Resolves to one result per change; a result with a code is a rejection. */
