@@ -25,14 +25,22 @@ export type DateStyle = keyof typeof OPTIONS_BY_STYLE;
 // Constructing a formatter costs far more than using one, and a month grid formats 31 dates.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-/** Formats a Date, timestamp or calendar date in the device's locale and, by default, time zone. */
-export function formatDate(value: Date | string, style: DateStyle, timeZone?: string): string {
-  const key = `${style} ${timeZone} ${new Date().getTimezoneOffset()}`;
+function getFormatter(style: DateStyle, timeZone?: string): Intl.DateTimeFormat {
+  const key = `${style} ${timeZone ?? new Date().getTimezoneOffset()}`;
   const formatter =
     formatters.get(key) ??
     new Intl.DateTimeFormat(undefined, { ...OPTIONS_BY_STYLE[style], timeZone });
   formatters.set(key, formatter);
-  return formatter.format(typeof value === 'string' ? parseISO(value) : value);
+  return formatter;
+}
+
+/** Formats a Date, timestamp or calendar date in the device's locale and, by default, time zone. */
+export function formatDate(value: Date | string, style: DateStyle, timeZone?: string): string {
+  // A calendar date bypasses the device's zone, on which Hermes's Date and Intl can disagree.
+  if (typeof value === 'string' && value.length === 'YYYY-MM-DD'.length) {
+    return getFormatter(style, 'UTC').format(new Date(value));
+  }
+  return getFormatter(style, timeZone).format(typeof value === 'string' ? parseISO(value) : value);
 }
 
 /** Formats HH:mm in the device's locale. */
