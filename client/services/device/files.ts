@@ -1,4 +1,4 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { type DocumentPickerResult, getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
@@ -56,24 +56,29 @@ async function openFile(file: File, mediaType: string): Promise<void> {
   });
 }
 
+export function toPickedDocument({ assets }: DocumentPickerResult): PickedDocument | null {
+  const asset = assets?.[0];
+  if (!asset) {
+    return null;
+  }
+  const { uri, name } = asset;
+  const mediaType = asset.mimeType ?? 'application/octet-stream';
+  const file = new File(uri);
+  return {
+    name,
+    sizeBytes: file.size,
+    mediaType,
+    readBytes: () => file.bytes(),
+    // React Native's FormData reads the part from `uri`; the DOM typings accept only a Blob.
+    formDataValue: { uri, name, type: mediaType } as unknown as Blob,
+  };
+}
+
 export const fileService: FileService = {
   async pickDocument(mediaTypes = ['*/*']) {
-    const result = await getDocumentAsync({ type: mediaTypes, copyToCacheDirectory: true });
-    const asset = result.assets?.[0];
-    if (!asset) {
-      return null;
-    }
-    const { uri, name } = asset;
-    const mediaType = asset.mimeType ?? 'application/octet-stream';
-    const file = new File(uri);
-    return {
-      name,
-      sizeBytes: file.size,
-      mediaType,
-      readBytes: () => file.bytes(),
-      // React Native's FormData reads the part from `uri`; the DOM typings accept only a Blob.
-      formDataValue: { uri, name, type: mediaType } as unknown as Blob,
-    };
+    return toPickedDocument(
+      await getDocumentAsync({ type: mediaTypes, copyToCacheDirectory: true }),
+    );
   },
 
   async shareText({ fileName, mediaType, text }) {
