@@ -51,7 +51,7 @@ test('a listed exam shows its referral', async () => {
 });
 
 test.each([
-  ['ultrasound', /A slim probe/],
+  ['ultrasound', /ask for a chaperone/],
   ['mri', /slides into the scanner/],
 ] as const)('a planned %s says what to expect', async (type, expected) => {
   await renderExams('Exam', createExam({ type }));
