@@ -1,24 +1,12 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
-import type { BookingInput, ConsultationMode } from '@/services/api/generated';
+import type { BookingInput } from '@/services/api/generated';
 
 import { APPOINTMENTS_QUERY_KEY, cacheAppointment, useAppointmentsQuery } from './useAppointments';
-import { SLOTS_QUERY_KEY } from './useLiveUpdates';
 import { useAccount } from './useSession';
-
-/** Open slots by start time. In-centre slots load once `centreId` is chosen. */
-export function useOpenSlotsQuery(mode: ConsultationMode, centreId: string | undefined) {
-  const { api } = useAccount();
-  return useQuery({
-    queryKey: [...SLOTS_QUERY_KEY, 'open', mode, centreId],
-    queryFn: async () => (await api.listSlots({ query: { mode, centreId } })).data.slots,
-    enabled: mode === 'video' || centreId !== undefined,
-    staleTime: 0,
-    meta: { isTransient: true },
-  });
-}
+import { SLOTS_QUERY_KEY } from './useSlots';
 
 /** Books a slot, or moves `rescheduledAppointmentId` to it. */
 export function useBooking(rescheduledAppointmentId: string | undefined) {

@@ -4,12 +4,13 @@ import { useEffect } from 'react';
 import { APPOINTMENTS_QUERY_KEY } from './useAppointments';
 import { EXAMS_QUERY_KEY } from './useExams';
 import { useAccount } from './useSession';
+import { SLOTS_QUERY_KEY } from './useSlots';
 import { useIsOnline } from './useSync';
 
-/** The prefix of every query that holds slots. */
-export const SLOTS_QUERY_KEY = ['slots'];
-
-/** Keeps the event socket open while online, and refetches what its events outdate. */
+/**
+ * Keeps the event socket open while online, and refetches what a change to one of the user's own
+ * appointments outdates. Slot events concern only useOpenSlotsQuery.
+ */
 export function useLiveUpdates(): void {
   const { events, queryClient } = useAccount();
   const isOnline = useIsOnline();
@@ -22,7 +23,6 @@ export function useLiveUpdates(): void {
     };
     const subscriptions = [
       events.subscribeToEvents(({ type }) => {
-        if (type === 'slot_taken' || type === 'slot_released') invalidateQueries([SLOTS_QUERY_KEY]);
         if (type === 'appointment_changed' || type === 'call_window_opened')
           invalidateQueries(careQueryKeys);
       }),

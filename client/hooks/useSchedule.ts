@@ -9,8 +9,8 @@ import type { SlotInput } from '@/services/api/generated';
 
 import { APPOINTMENTS_QUERY_KEY } from './useAppointments';
 import { useToday } from './useClock';
-import { SLOTS_QUERY_KEY } from './useLiveUpdates';
 import { useAccount } from './useSession';
+import { SLOTS_QUERY_KEY } from './useSlots';
 
 export const SCHEDULE_QUERY_KEY = [...APPOINTMENTS_QUERY_KEY, 'schedule'];
 
@@ -34,6 +34,8 @@ export function useScheduleQuery(week: Week): QueryState<Schedule> {
   const appointmentsQuery = useQuery({
     queryKey: [...SCHEDULE_QUERY_KEY, query],
     queryFn: async () => (await api.listAppointments({ query })).data.appointments,
+    // The key changes at midnight, and the previous day's patient data must not stay in memory.
+    gcTime: 0,
   });
   return combineQueries<Schedule>({
     appointments: appointmentsQuery,

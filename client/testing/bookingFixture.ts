@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-import type { Appointment, ServerEventType } from '@/services/api/generated';
+import type { Appointment, ServerEvent } from '@/services/api/generated';
 
 import type { FakeRequest, Routes } from './fakeServer';
 import { createAppointment, createCentre, createSlot } from './fixtures/care';
@@ -42,8 +42,8 @@ export async function renderBooking(routes: Routes = {}, rescheduledAppointment?
   return {
     ...app,
     saveAppointment,
-    emitEvent: (type: ServerEventType) =>
-      act(async () => app.services.webSockets.getLatestSocket().emitEvent({ type })),
+    emitEvent: (event: ServerEvent) =>
+      act(async () => app.services.webSockets.getLatestSocket().emitEvent(event)),
   };
 }
 

@@ -72,14 +72,13 @@ describe('a slot that someone else takes', () => {
   });
 
   test.each([
-    ['other slots remain', SLOTS.slice(1)],
-    ['it was the last one', []],
+    ['other slots remain', SLOTS],
+    ['it was the last one', SLOTS.slice(0, 1)],
   ])('is reported by a live update when %s', async (_, slots) => {
-    const { server, emitEvent } = await renderBooking();
+    const { emitEvent } = await renderBooking({ 'GET /slots': { slots } });
     await pressControl('radio', /^10:30/);
-    server.routes['GET /slots'] = { slots };
 
-    await emitEvent('slot_taken');
+    await emitEvent({ type: 'slot_taken', slotId: 'slot-1' });
 
     expect(await screen.findByText(/^Slot just taken/)).toBeVisible();
     expect(screen.getByRole('button', { name: 'Confirm booking' })).toBeDisabled();
@@ -87,11 +86,10 @@ describe('a slot that someone else takes', () => {
 });
 
 test('her own hold is not reported as taken', async () => {
-  const { server, emitEvent } = await renderBooking({ [BOOK_ROUTE]: neverRespond });
+  const { emitEvent } = await renderBooking({ [BOOK_ROUTE]: neverRespond });
   await confirmTime(/^10:30/);
-  server.routes['GET /slots'] = { slots: SLOTS.slice(1) };
 
-  await emitEvent('slot_taken');
+  await emitEvent({ type: 'slot_taken', slotId: 'slot-1' });
 
   await screen.findByRole('radio', { name: 'Friday, January 22, 1 free' });
   expect(screen.queryByText(/^Slot just taken/)).toBeNull();
