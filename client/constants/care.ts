@@ -7,6 +7,11 @@ import type {
 
 import type { Tone } from './theme';
 
+export interface StatusTag {
+  label: string;
+  tone: Tone;
+}
+
 export const MODE_LABELS: Record<ConsultationMode, string> = {
   video: 'Video',
   centre: 'In-centre',
@@ -14,7 +19,7 @@ export const MODE_LABELS: Record<ConsultationMode, string> = {
 
 export const MODE_ICONS = { video: 'video', centre: 'map-pin' } as const;
 
-export const APPOINTMENT_STATUS_TAGS: Record<AppointmentStatus, { label: string; tone: Tone }> = {
+export const APPOINTMENT_STATUS_TAGS: Record<AppointmentStatus, StatusTag> = {
   booked: { label: 'Booked', tone: 'success' },
   completed: { label: 'Done', tone: 'success' },
   cancelled: { label: 'Cancelled', tone: 'neutral' },
@@ -29,7 +34,7 @@ export const EXAM_TYPE_LABELS: Record<ExamType, string> = {
 
 export const EXAM_TYPE_ICONS = { ultrasound: 'radio', mri: 'disc', other: 'clipboard' } as const;
 
-export const EXAM_STATUS_TAGS: Record<ExamStatus, { label: string; tone: Tone }> = {
+export const EXAM_STATUS_TAGS: Record<ExamStatus, StatusTag> = {
   planned: { label: 'Planned', tone: 'warning' },
   done: { label: 'Done', tone: 'neutral' },
   reviewed: { label: 'Reviewed', tone: 'success' },

@@ -1,8 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
+import type { Appointment } from '@/services/api/generated';
 import type { CallState } from '@/services/call/types';
 
+import { useHasPassed } from './useClock';
 import { useServices } from './useServices';
 import { useAccount } from './useSession';
 
@@ -12,11 +14,17 @@ interface JoinedCall {
   accessError: unknown;
 }
 
+export function useCallState(): CallState {
+  const { call } = useServices();
+  return useSyncExternalStore(call.subscribeToState, call.getState);
+}
+
 /** Joins the appointment's call on mount, and leaves it on unmount. */
-export function useCall(appointmentId: string): JoinedCall {
+export function useCall({ id: appointmentId, joinClosesAt }: Appointment): JoinedCall {
   const { call } = useServices();
   const { api, events } = useAccount();
-  const state = useSyncExternalStore(call.subscribeToState, call.getState);
+  const state = useCallState();
+  const hasJoinWindowClosed = useHasPassed(joinClosesAt);
   const [hasJoined, setHasJoined] = useState(false);
   const [accessError, setAccessError] = useState<unknown>();
 
@@ -33,6 +41,11 @@ export function useCall(appointmentId: string): JoinedCall {
       call.leave();
     };
   }, [api, call, events, appointmentId]);
+
+  // The other participant can no longer join, so waiting would keep the camera on indefinitely.
+  useEffect(() => {
+    if (hasJoinWindowClosed && state.status === 'waiting') call.leave();
+  }, [call, hasJoinWindowClosed, state.status]);
 
   return { state: hasJoined ? state : undefined, accessError };
 }

@@ -8,7 +8,7 @@ import { useAccount } from './useSession';
 
 const CONSULTATION_QUERY_KEY = [...APPOINTMENTS_QUERY_KEY, 'consultation'];
 
-/** One appointment of the midwife. It starts from the cached schedule, so it opens offline. */
+/** One appointment, for either role. A midwife's starts from her schedule, so it opens offline. */
 export function useConsultationQuery(id: string) {
   const { api, queryClient } = useAccount();
   return useQuery({
@@ -22,6 +22,7 @@ export function useConsultationQuery(id: string) {
     initialDataUpdatedAt: 0,
     // It includes the patient's latest result, which must not outlive the midwife's access.
     gcTime: 0,
+    meta: { isTransient: true },
   });
 }
 

@@ -1,6 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import type { Appointment } from '@/services/api/generated';
+
 import { useAccount } from './useSession';
 
 const WAITING_QUERY_KEY = ['waitingAppointmentIds'];
@@ -31,4 +33,8 @@ export function useWaitingPatientEvents(): void {
 
 export function useWaitingAppointmentIds(): string[] {
   return useQuery<string[]>({ queryKey: WAITING_QUERY_KEY, queryFn: skipToken }).data ?? [];
+}
+
+export function useIsPatientWaiting({ id, status }: Appointment): boolean {
+  return useWaitingAppointmentIds().includes(id) && status === 'booked';
 }

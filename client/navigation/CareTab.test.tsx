@@ -51,6 +51,15 @@ test("a midwife's cancellation offers rebooking", async () => {
   expect(await screen.findByRole('button', { name: 'Book a new time' })).toBeVisible();
 });
 
+test('the latest consultation leads to its note', async () => {
+  const note = 'Keep a pain diary.';
+  await renderWithAppointment({ status: 'completed', startsAt: '2027-01-19T10:00:00Z', note });
+
+  await pressButton(/^Yesterday/);
+
+  expect(await screen.findByText(note)).toBeVisible();
+});
+
 test('a referral without an exam is listed', async () => {
   await renderWithAppointment({ status: 'completed', referral: createReferral() });
 

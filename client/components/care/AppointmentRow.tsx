@@ -1,5 +1,6 @@
 import { ListRow } from '@/components/ListRow';
-import { APPOINTMENT_STATUS_TAGS, MODE_ICONS } from '@/constants/care';
+import { MODE_ICONS } from '@/constants/care';
+import { getPatientStatusTag } from '@/lib/booking/appointments';
 import { describeConsultation, formatStart } from '@/lib/booking/formatAppointment';
 import type { Appointment } from '@/services/api/generated';
 
@@ -17,7 +18,7 @@ export function AppointmentRow({ appointment, now, onPress }: AppointmentRowProp
       icon={MODE_ICONS[appointment.mode]}
       title={formatStart(appointment, now)}
       subtitle={describeConsultation(appointment)}
-      tag={APPOINTMENT_STATUS_TAGS[appointment.status]}
+      tag={getPatientStatusTag(appointment, now)}
       // The tag replaces the chevron, which would wrap the title.
       trailing={false}
       onPress={onPress}

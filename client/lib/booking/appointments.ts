@@ -1,3 +1,4 @@
+import { APPOINTMENT_STATUS_TAGS, type StatusTag } from '@/constants/care';
 import type { Appointment } from '@/services/api/generated';
 
 /** The server enforces this limit. The app only explains it before she fills in the form. */
@@ -6,6 +7,13 @@ const MAX_FUTURE_APPOINTMENTS = 2;
 /** A booked appointment stays upcoming until its join window closes. */
 export function isUpcoming({ status, joinClosesAt }: Appointment, now: number): boolean {
   return status === 'booked' && now <= Date.parse(joinClosesAt);
+}
+
+/** The status that the patient sees. */
+export function getPatientStatusTag(appointment: Appointment, now: number): StatusTag {
+  if (appointment.status === 'booked' && !isUpcoming(appointment, now))
+    return { label: 'Ended', tone: 'neutral' };
+  return APPOINTMENT_STATUS_TAGS[appointment.status];
 }
 
 /** Takes appointments by start time. Returns `upcoming` soonest first and `past` latest first. */

@@ -50,8 +50,9 @@ export function needsOutcome(appointment: Appointment, now: number): boolean {
   return appointment.status === 'booked' && hasEnded(appointment, now);
 }
 
-export function needsNote({ status, note }: Appointment): boolean {
-  return status === 'completed' && !note;
+/** The server refuses a note once the patient's summary is closed to the midwife. */
+export function needsNote(appointment: Appointment): boolean {
+  return appointment.status === 'completed' && !appointment.note && canReadSummary(appointment);
 }
 
 /** The server sends `birthYear` only while the midwife may read the patient's summary. */

@@ -6,21 +6,22 @@ import { ReferralCard } from '@/components/care/ReferralCard';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { EXAM_TYPE_LABELS } from '@/constants/care';
-import { useHasPassed } from '@/hooks/useClock';
+import { useCurrentMinute } from '@/hooks/useClock';
+import { isUpcoming } from '@/lib/booking/appointments';
 import type { Appointment } from '@/services/api/generated';
 
 /** What the midwife recorded. Renders nothing for an upcoming appointment. */
 export function AppointmentOutcome({ appointment }: { appointment: Appointment }) {
   const { status, cancelledBy, note, referral, plannedExamTypes, needsNoImaging } = appointment;
   const navigation = useNavigation();
-  const hasEnded = useHasPassed(appointment.joinClosesAt);
+  const now = useCurrentMinute();
   return (
     <>
-      {status === 'booked' && hasEnded && (
+      {status === 'booked' && !isUpcoming(appointment, now) && (
         <Banner
           tone="neutral"
           icon="clock"
-          message="This time has passed. Your midwife has not updated the appointment yet."
+          message="Your midwife has not updated the appointment yet. If it did not take place, you can book a new time."
         />
       )}
       {cancelledBy === 'midwife' && (

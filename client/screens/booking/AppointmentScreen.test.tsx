@@ -106,6 +106,7 @@ test.each<[string, Partial<Appointment>, string | RegExp]>([
 test.each<[string, Partial<Appointment>]>([
   ['Your midwife had to cancel.', { status: 'cancelled', cancelledBy: 'midwife' }],
   ['This appointment was missed.', { status: 'no_show' }],
+  ['Ended', { status: 'booked', startsAt: '2027-01-19T10:00:00Z' }],
 ])('"%s" comes with rebooking', async (expected, overrides) => {
   await renderAppointment(overrides);
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import type { ButtonProps } from '@/components/Button';
 import { AppointmentRow } from '@/components/care/AppointmentRow';
-import { Row } from '@/components/Layout';
+import { ButtonRow } from '@/components/care/ButtonRow';
 import { ListCard } from '@/components/ListCard';
 import { useCurrentMinute } from '@/hooks/useClock';
 import {
@@ -25,9 +25,19 @@ interface AppointmentSectionProps {
 export function AppointmentSection({ appointments, hasScore }: AppointmentSectionProps) {
   const navigation = useNavigation();
   const now = useCurrentMinute();
-  const [nextAppointment, ...laterAppointments] = splitAppointments(appointments, now).upcoming;
+  const { upcoming, past } = splitAppointments(appointments, now);
+  const [nextAppointment, ...laterAppointments] = upcoming;
+  // Without an upcoming appointment, the latest past one leads to its note or its missing outcome.
+  const listedAppointments = nextAppointment
+    ? laterAppointments
+    : past.filter(({ status }) => status !== 'cancelled').slice(0, 1);
   const cancelledAppointment = findAppointmentToRebook(appointments, now);
   const openBooking = () => navigation.navigate('Booking');
+  const canBookAnother = nextAppointment && !hasReachedBookingLimit(appointments, now);
+  const buttons = [
+    { label: 'All appointments', onPress: () => navigation.navigate('AppointmentList') },
+    ...(canBookAnother ? [{ label: 'Book another', onPress: openBooking }] : []),
+  ].map((button): ButtonProps => ({ ...button, variant: 'secondary', size: 'small' }));
 
   return (
     <>
@@ -44,7 +54,7 @@ export function AppointmentSection({ appointments, hasScore }: AppointmentSectio
       ) : (
         <BookingPromptCard isLocked={!hasScore} />
       )}
-      {laterAppointments.map((appointment) => (
+      {listedAppointments.map((appointment) => (
         <ListCard key={appointment.id}>
           <AppointmentRow
             appointment={appointment}
@@ -53,26 +63,7 @@ export function AppointmentSection({ appointments, hasScore }: AppointmentSectio
           />
         </ListCard>
       ))}
-      {appointments.length > 0 && (
-        <Row wrap gap="sm">
-          <Button
-            variant="secondary"
-            size="small"
-            label="All appointments"
-            style={{ flexGrow: 1 }}
-            onPress={() => navigation.navigate('AppointmentList')}
-          />
-          {nextAppointment && !hasReachedBookingLimit(appointments, now) && (
-            <Button
-              variant="secondary"
-              size="small"
-              label="Book another"
-              style={{ flexGrow: 1 }}
-              onPress={openBooking}
-            />
-          )}
-        </Row>
-      )}
+      {appointments.length > 0 && <ButtonRow buttons={buttons} />}
     </>
   );
 }

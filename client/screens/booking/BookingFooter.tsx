@@ -16,7 +16,7 @@ import { AppError } from '@/lib/errors/AppError';
 import type { Centre, Slot } from '@/services/api/generated';
 
 /** Below this visible height, divided by the font scale, the summary would cover the form. */
-const MIN_HEIGHT_FOR_SUMMARY = 540;
+const MIN_HEIGHTS_FOR_SUMMARY = { withoutBanner: 540, withBanner: 640 };
 
 interface BookingFooterProps {
   slot: Slot | undefined;
@@ -40,8 +40,11 @@ export function BookingFooter({
   const isCompact = useIsCompact();
   const { height, fontScale } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const isSummaryVisible = (height - keyboardHeight) / fontScale >= MIN_HEIGHT_FOR_SUMMARY;
   const visibleError = isOnline ? error : new AppError('offline');
+  const isShortNotice = slot !== undefined && isInsideCancelNotice(slot, now);
+  const minHeight =
+    MIN_HEIGHTS_FOR_SUMMARY[visibleError || isShortNotice ? 'withBanner' : 'withoutBanner'];
+  const isSummaryVisible = (height - keyboardHeight) / fontScale >= minHeight;
   return (
     <Column gap="md">
       <ErrorBanner error={visibleError} />
@@ -55,10 +58,10 @@ export function BookingFooter({
           isDense
           leading={!isCompact && <Avatar name={slot.midwifeName} tone="success" />}
           title={formatStart({ ...slot, centre }, now)}
-          subtitle={`${describeConsultation({ ...slot, centre })} · ${slot.durationMin}\u00a0min`}
+          subtitle={`${describeConsultation({ ...slot, centre })}\u00a0·\u00a0${slot.durationMin}\u00a0min`}
         />
       )}
-      {slot && isInsideCancelNotice(slot, now) && (
+      {isShortNotice && (
         <Banner icon="clock" message="This is under 24 hours away, so it cannot be cancelled." />
       )}
       <Button

@@ -40,7 +40,7 @@ export function CentrePicker({ selectedCentre, onChange }: CentrePickerProps) {
     <QueryBoundary query={centresQuery} skeleton={[MAP_HEIGHTS.allCentres, 44, 214]}>
       {(centres) => (
         <Column gap="md">
-          {maps.isAvailable && (
+          {maps.isAvailable && !(selectedCentre && isCompact) && (
             <View
               style={{
                 height: selectedCentre ? MAP_HEIGHTS.selectedCentre : MAP_HEIGHTS.allCentres,

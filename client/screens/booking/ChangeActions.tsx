@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ErrorBanner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Column, Row } from '@/components/Layout';
+import { ButtonRow } from '@/components/care/ButtonRow';
+import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useCancelAppointmentMutation } from '@/hooks/useAppointments';
 import { useCurrentMinute, useHasPassed } from '@/hooks/useClock';
@@ -33,25 +33,26 @@ export function ChangeActions({ appointment }: { appointment: Appointment }) {
   return (
     <Column>
       <ErrorBanner error={cancelMutation.error} />
-      <Row wrap justify="space-evenly">
-        <Button
-          variant="plain"
-          size="small"
-          label="Reschedule"
-          isDisabled={hasDeadlinePassed || cancelMutation.isPending}
-          onPress={() =>
-            navigation.navigate('Booking', { rescheduledAppointmentId: appointment.id })
-          }
-        />
-        <Button
-          variant="destructive"
-          size="small"
-          label="Cancel appointment"
-          isDisabled={hasDeadlinePassed}
-          isBusy={cancelMutation.isPending}
-          onPress={() => void confirmCancellation()}
-        />
-      </Row>
+      <ButtonRow
+        buttons={[
+          {
+            label: 'Reschedule',
+            variant: 'plain',
+            size: 'small',
+            isDisabled: hasDeadlinePassed || cancelMutation.isPending,
+            onPress: () =>
+              navigation.navigate('Booking', { rescheduledAppointmentId: appointment.id }),
+          },
+          {
+            label: 'Cancel appointment',
+            variant: 'destructive',
+            size: 'small',
+            isDisabled: hasDeadlinePassed,
+            isBusy: cancelMutation.isPending,
+            onPress: () => void confirmCancellation(),
+          },
+        ]}
+      />
       <Text variant="caption" color="textSecondary" align="center">
         {hasDeadlinePassed
           ? getErrorMessage(new AppError('cancel_deadline_passed'))

@@ -10,6 +10,8 @@ import { Touchable } from '@/components/Touchable';
 import { MODE_ICONS } from '@/constants/care';
 import { SPACING } from '@/constants/theme';
 import { useCurrentMinute } from '@/hooks/useClock';
+import { useJoinWindow } from '@/hooks/useJoinWindow';
+import { formatAddress } from '@/lib/booking/centres';
 import {
   describeConsultation,
   formatCountdown,
@@ -17,12 +19,11 @@ import {
 } from '@/lib/booking/formatAppointment';
 import type { Appointment } from '@/services/api/generated';
 
-import { useAttendance } from './useAttendance';
-
 export function NextAppointmentCard({ appointment }: { appointment: Appointment }) {
   const navigation = useNavigation();
   const now = useCurrentMinute();
-  const { canJoin, instruction } = useAttendance(appointment);
+  const joinWindow = useJoinWindow(appointment);
+  const canJoin = joinWindow?.status === 'open';
   const params = { appointmentId: appointment.id };
   return (
     <Card background="heroCard" gap="lg" style={{ padding: SPACING.xl }}>
@@ -47,7 +48,7 @@ export function NextAppointmentCard({ appointment }: { appointment: Appointment 
           <Row gap="sm">
             <Icon name={MODE_ICONS[appointment.mode]} size={16} color="onHeroSecondary" />
             <Text variant="caption" color="onHeroSecondary">
-              {instruction}
+              {appointment.centre ? formatAddress(appointment.centre) : joinWindow?.description}
             </Text>
           </Row>
         )}

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { User } from '@/services/api/generated';
+import { setDeviceTime } from '@/testing/clock';
 import { createProblem, neverRespond, type Routes } from '@/testing/fakeServer';
 import { createUser } from '@/testing/fixtures/account';
 import { createAppointment } from '@/testing/fixtures/care';
@@ -24,6 +25,8 @@ async function joinCall() {
   return { ...app, call: app.services.call };
 }
 
+beforeEach(() => setDeviceTime('2027-01-22T10:25:00Z'));
+
 test('she waits on the issued channel with her own video', async () => {
   const { call } = await joinCall();
 
@@ -36,6 +39,44 @@ test('a midwife waits for her patient', async () => {
   await renderCall({ [APPOINTMENT_ROUTE]: appointment }, createUser({ role: 'midwife' }));
 
   expect(await screen.findByText('Waiting for Inès')).toBeVisible();
+});
+
+test('a wait past the start says how long the call stays open', async () => {
+  await joinCall();
+
+  await setDeviceTime('2027-01-22T10:35:00Z');
+
+  expect(screen.getByText(/stays open until 11:30/)).toBeVisible();
+});
+
+describe('once the join window closes', () => {
+  const AFTER_JOIN_WINDOW = '2027-01-22T11:31:00Z';
+
+  test('a waiting call releases the camera', async () => {
+    const { call } = await joinCall();
+
+    await setDeviceTime(AFTER_JOIN_WINDOW);
+
+    expect(call.getState().localStream).toBeNull();
+  });
+
+  test('a connected call continues', async () => {
+    const { call } = await joinCall();
+    await act(async () => call.connectRemote());
+
+    await setDeviceTime(AFTER_JOIN_WINDOW);
+
+    expect(call.getState().status).toBe('connected');
+  });
+
+  test('an ended call cannot be rejoined', async () => {
+    await joinCall();
+    await pressButton('Hang up');
+
+    await setDeviceTime(AFTER_JOIN_WINDOW);
+
+    expect(screen.queryByRole('button', { name: 'Rejoin call' })).toBeNull();
+  });
 });
 
 test('a connected call shows the remote video', async () => {

@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { useCall } from '@/hooks/useCall';
 import { useConsultationQuery } from '@/hooks/useConsultation';
+import { useJoinWindow } from '@/hooks/useJoinWindow';
 import { useUser } from '@/hooks/useUser';
 import { getErrorMessage } from '@/lib/errors/getErrorMessage';
 import type { ScreenProps } from '@/navigation/types';
+import type { Appointment } from '@/services/api/generated';
 
 import { ActiveCall } from './ActiveCall';
 import { CallFrame, CallNotice } from './CallNotice';
@@ -43,7 +45,7 @@ export function CallScreen({ navigation, route }: ScreenProps<'Call'>) {
   return (
     <CallAttempt
       key={attemptIndex}
-      appointmentId={appointment.id}
+      appointment={appointment}
       remoteName={
         role === 'patient'
           ? appointment.midwifeName || 'Your midwife'
@@ -55,14 +57,15 @@ export function CallScreen({ navigation, route }: ScreenProps<'Call'>) {
 }
 
 interface CallAttemptProps {
-  appointmentId: string;
+  appointment: Appointment;
   remoteName: string;
   onRejoin: () => void;
 }
 
 /** In the call for as long as it is mounted. */
-function CallAttempt({ appointmentId, remoteName, onRejoin }: CallAttemptProps) {
-  const { state, accessError } = useCall(appointmentId);
+function CallAttempt({ appointment, remoteName, onRejoin }: CallAttemptProps) {
+  const { state, accessError } = useCall(appointment);
+  const canRejoin = useJoinWindow(appointment)?.status === 'open';
   if (accessError) {
     return (
       <CallNotice
@@ -73,7 +76,15 @@ function CallAttempt({ appointmentId, remoteName, onRejoin }: CallAttemptProps) 
       />
     );
   }
-  if (state?.endReason)
-    return <EndedCall reason={state.endReason} remoteName={remoteName} onRejoin={onRejoin} />;
-  return <ActiveCall state={state} remoteName={remoteName} />;
+  if (state?.endReason) {
+    return (
+      <EndedCall
+        reason={state.endReason}
+        remoteName={remoteName}
+        canRejoin={canRejoin}
+        onRejoin={onRejoin}
+      />
+    );
+  }
+  return <ActiveCall appointment={appointment} state={state} remoteName={remoteName} />;
 }

@@ -9,10 +9,11 @@ import { CallNotice } from './CallNotice';
 interface EndedCallProps {
   reason: CallEndReason;
   remoteName: string;
+  canRejoin: boolean;
   onRejoin: () => void;
 }
 
-export function EndedCall({ reason, remoteName, onRejoin }: EndedCallProps) {
+export function EndedCall({ reason, remoteName, canRejoin, onRejoin }: EndedCallProps) {
   const navigation = useNavigation();
   const { links } = useServices();
 
@@ -39,7 +40,9 @@ export function EndedCall({ reason, remoteName, onRejoin }: EndedCallProps) {
     );
   }
   const messages = {
-    left: 'Your camera and microphone are off.',
+    left: canRejoin
+      ? 'Your camera and microphone are off.'
+      : 'The call has closed. Your camera and microphone are off.',
     remoteLeft: `${remoteName} has left the call.`,
     refused: 'The call has closed, or you joined it on another device.',
   };
@@ -50,7 +53,9 @@ export function EndedCall({ reason, remoteName, onRejoin }: EndedCallProps) {
       message={messages[reason]}
       action={{ label: 'Done', onPress: navigation.goBack }}
     >
-      <Button variant="plainOnHero" icon="video" label="Rejoin call" onPress={onRejoin} />
+      {canRejoin && (
+        <Button variant="plainOnHero" icon="video" label="Rejoin call" onPress={onRejoin} />
+      )}
     </CallNotice>
   );
 }

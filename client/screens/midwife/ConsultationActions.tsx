@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { useCancelAppointmentMutation } from '@/hooks/useAppointments';
 import { useHasPassed } from '@/hooks/useClock';
+import { useJoinWindow } from '@/hooks/useJoinWindow';
 import { useServices } from '@/hooks/useServices';
 import { canReadSummary } from '@/lib/consultation/agenda';
 import type { Appointment } from '@/services/api/generated';
@@ -12,7 +13,7 @@ import type { Appointment } from '@/services/api/generated';
 import { OutcomeButtons } from './OutcomeButtons';
 import { useJoinCallButton } from './useJoinCallButton';
 
-/** The next steps of an appointment that is not cancelled. */
+/** The next step of an appointment that is not cancelled, for the screen's footer. */
 export function ConsultationActions({ appointment }: { appointment: Appointment }) {
   const navigation = useNavigation();
   const { id, status, startsAt, note } = appointment;
@@ -37,16 +38,28 @@ export function ConsultationActions({ appointment }: { appointment: Appointment 
         </Text>
       )}
       {joinButton && <Button {...joinButton.props} />}
-      {hasStarted && (
-        <OutcomeButtons appointment={appointment} isPrimary={status === 'booked' && !joinButton} />
+      {hasStarted && !joinButton && (
+        <OutcomeButtons appointment={appointment} isPrimary={status === 'booked'} />
       )}
     </>
   );
 }
 
-export function CancelAppointmentButton({ appointmentId }: { appointmentId: string }) {
+/** What else the midwife can do with a booked appointment. It scrolls with the content. */
+export function SecondaryActions({ appointment }: { appointment: Appointment }) {
+  const hasStarted = useHasPassed(appointment.startsAt);
+  const isCallOpen = useJoinWindow(appointment)?.status === 'open';
+  return (
+    <>
+      {hasStarted && isCallOpen && <OutcomeButtons appointment={appointment} isPrimary={false} />}
+      <CancelAppointmentButton appointmentId={appointment.id} />
+    </>
+  );
+}
+
+function CancelAppointmentButton({ appointmentId }: { appointmentId: string }) {
   const { dialogs } = useServices();
-  const cancelAppointment = useCancelAppointmentMutation();
+  const cancelMutation = useCancelAppointmentMutation();
 
   async function confirmCancellation() {
     const isConfirmed = await dialogs.confirmAction({
@@ -55,16 +68,16 @@ export function CancelAppointmentButton({ appointmentId }: { appointmentId: stri
       confirmLabel: 'Cancel appointment',
       cancelLabel: 'Keep it',
     });
-    if (isConfirmed) cancelAppointment.mutate(appointmentId);
+    if (isConfirmed) cancelMutation.mutate(appointmentId);
   }
 
   return (
     <>
-      <ErrorBanner error={cancelAppointment.error} />
+      <ErrorBanner error={cancelMutation.error} />
       <Button
         variant="destructive"
         label="Cancel appointment"
-        isBusy={cancelAppointment.isPending}
+        isBusy={cancelMutation.isPending}
         onPress={() => void confirmCancellation()}
       />
     </>

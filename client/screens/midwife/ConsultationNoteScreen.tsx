@@ -50,8 +50,8 @@ function NoteEditor({ appointment }: { appointment: Appointment }) {
   const { id, patient, startsAt } = appointment;
   const [editedForm, setEditedForm] = useState<NoteForm>();
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const saveNote = useSaveNoteMutation(id);
-  useFormExit({ isDirty: editedForm !== undefined, isSaved: saveNote.isSuccess });
+  const saveMutation = useSaveNoteMutation(id);
+  useFormExit({ isDirty: editedForm !== undefined, isSaved: saveMutation.isSuccess });
 
   const form = editedForm ?? toNoteForm(appointment);
   const errors = validateNoteForm(form);
@@ -60,20 +60,20 @@ function NoteEditor({ appointment }: { appointment: Appointment }) {
 
   function submitForm() {
     setHasSubmitted(true);
-    if (isValid) saveNote.mutate(toNoteInput(form), { onSuccess: playSuccessHaptic });
+    if (isValid) saveMutation.mutate(toNoteInput(form), { onSuccess: playSuccessHaptic });
   }
 
   return (
     <Screen
       footer={
         <>
-          <ErrorBanner error={saveNote.error} />
+          <ErrorBanner error={saveMutation.error} />
           {hasSubmitted && !isValid && (
             <Text variant="caption" weight="medium" color="primary" align="center">
               Not saved yet. Check the {errors.note ? 'note' : 'referral'} above.
             </Text>
           )}
-          <Button label="Save and share" isBusy={saveNote.isPending} onPress={submitForm} />
+          <Button label="Save and share" isBusy={saveMutation.isPending} onPress={submitForm} />
         </>
       }
     >

@@ -4,7 +4,7 @@ import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ListRow';
 import { MODE_LABELS } from '@/constants/care';
 import { useCurrentMinute, useToday } from '@/hooks/useClock';
-import { useWaitingAppointmentIds } from '@/hooks/useWaitingPatients';
+import { useIsPatientWaiting } from '@/hooks/useWaitingPatients';
 import { needsOutcome } from '@/lib/consultation/agenda';
 import { toCalendarDate } from '@/lib/date/calendarDate';
 import { formatDate } from '@/lib/date/formatDate';
@@ -18,7 +18,7 @@ export function ConsultationRow({ appointment }: { appointment: Appointment }) {
   const now = useCurrentMinute();
   const today = useToday();
   const { id, patient, startsAt, status, mode, note } = appointment;
-  const isWaiting = useWaitingAppointmentIds().includes(id) && status === 'booked';
+  const isWaiting = useIsPatientWaiting(appointment);
   const isOver = status !== 'booked' || (needsOutcome(appointment, now) && !isWaiting);
 
   function formatSubtitle(): string {

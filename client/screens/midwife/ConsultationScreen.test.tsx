@@ -23,6 +23,12 @@ test('an outcome is not offered before the start', async () => {
   expect(screen.queryByRole('button', { name: 'Mark as done' })).toBeNull();
 });
 
+test.each(['10:35', '11:35'])('an outcome is offered once at %s', async (time) => {
+  await renderConsultation({ now: toTimestamp(time) });
+
+  expect(await screen.findAllByRole('button', { name: 'Mark as done' })).toHaveLength(1);
+});
+
 test('a note is offered once the join window opens', async () => {
   await renderConsultation({ now: toTimestamp('10:00') });
   await screen.findByText('Health summary');
@@ -80,10 +86,20 @@ test('a no-show can be corrected to done', async () => {
 
 test('the summary is not offered once access has ended', async () => {
   await renderConsultation({ appointments: [NO_SHOW] });
-  await screen.findByText('Video consultation');
+  await screen.findByText('Summary closed');
 
   expect(screen.queryByText('Health summary')).toBeNull();
 });
+
+test.each(['booked', 'completed'] as const)(
+  'a %s consultation asks for no note once access has ended',
+  async (status) => {
+    await renderConsultation({ appointments: [{ ...NO_SHOW, status }] });
+    await screen.findByText('Summary closed');
+
+    expect(screen.queryByText(/Write note|Note due/)).toBeNull();
+  },
+);
 
 test('a completed consultation shows what was shared', async () => {
   const appointment = createConsultation({

@@ -2,26 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
+import { AppointmentDetails } from '@/components/care/AppointmentDetails';
 import { Disclaimer } from '@/components/Disclaimer';
-import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
-import { Tag } from '@/components/Tag';
-import { Text } from '@/components/Text';
-import { MODE_ICONS } from '@/constants/care';
 import { BAND_LABELS, RESULT_NAMES } from '@/constants/screening';
 import { useCurrentMinute, useHasPassed } from '@/hooks/useClock';
 import { useConsultationQuery } from '@/hooks/useConsultation';
-import { useWaitingAppointmentIds } from '@/hooks/useWaitingPatients';
-import { formatAddress } from '@/lib/booking/centres';
-import { formatStartDay, formatTimeRange } from '@/lib/booking/formatAppointment';
+import { useIsPatientWaiting } from '@/hooks/useWaitingPatients';
 import { canReadSummary } from '@/lib/consultation/agenda';
 import type { ScreenProps } from '@/navigation/types';
 import type { Appointment, ResultSummary } from '@/services/api/generated';
 
 import { getStatusTag } from './appointmentTexts';
-import { CancelAppointmentButton, ConsultationActions } from './ConsultationActions';
+import { ConsultationActions, SecondaryActions } from './ConsultationActions';
 import { ConsultationNoteCard } from './ConsultationNoteCard';
 import { OfflineBanner } from './OfflineBanner';
 import { PatientHeader } from './PatientHeader';
@@ -48,10 +43,11 @@ export function ConsultationScreen({ route }: ScreenProps<'Consultation'>) {
 function ConsultationDetails({ appointment }: { appointment: Appointment }) {
   const navigation = useNavigation();
   const now = useCurrentMinute();
-  const { id, patientId, patient, status, reason, mode, centre, note, cancelledBy } = appointment;
+  const { id, patientId, patient, status, note, cancelledBy } = appointment;
   const isBooked = status === 'booked';
   const hasJoinWindowOpened = useHasPassed(appointment.joinOpensAt);
-  const isWaiting = useWaitingAppointmentIds().includes(id) && isBooked;
+  const isWaiting = useIsPatientWaiting(appointment);
+  const hasAccess = canReadSummary(appointment);
 
   return (
     <>
@@ -64,35 +60,31 @@ function ConsultationDetails({ appointment }: { appointment: Appointment }) {
         <Banner message="If the consultation did take place, mark it as done to write a note." />
       )}
       <Card>
-        <PatientHeader patient={patient}>
-          {isWaiting ? (
-            <Tag tone="accent" label="Waiting for you" />
-          ) : (
-            <Tag {...getStatusTag(appointment, now)} />
-          )}
-        </PatientHeader>
-        {reason ? <Text>“{reason}”</Text> : null}
+        <PatientHeader
+          patient={patient}
+          tag={
+            isWaiting
+              ? { tone: 'accent', label: 'Waiting for you' }
+              : getStatusTag(appointment, now)
+          }
+        />
       </Card>
-      <ListCard>
-        <ListRow
-          icon="calendar"
-          title={formatStartDay(appointment, now)}
-          subtitle={formatTimeRange(appointment)}
-        />
-        <ListRow
-          icon={MODE_ICONS[mode]}
-          title={centre?.name ?? 'Video consultation'}
-          subtitle={centre && formatAddress(centre)}
-        />
-        {canReadSummary(appointment) && (
+      <AppointmentDetails appointment={appointment} now={now}>
+        {hasAccess ? (
           <ListRow
             icon="file-text"
             title="Health summary"
             subtitle={patient?.latestResult && formatResult(patient.latestResult)}
             onPress={() => navigation.navigate('PatientSummary', { patientId }, { pop: true })}
           />
+        ) : (
+          <ListRow
+            icon="lock"
+            title="Summary closed"
+            subtitle="You no longer have access to this patient's record"
+          />
         )}
-        {isBooked && hasJoinWindowOpened && (
+        {hasAccess && isBooked && hasJoinWindowOpened && (
           <ListRow
             icon="edit-3"
             title={note ? 'Edit note' : 'Write note'}
@@ -100,10 +92,10 @@ function ConsultationDetails({ appointment }: { appointment: Appointment }) {
             onPress={() => navigation.navigate('ConsultationNote', { appointmentId: id })}
           />
         )}
-      </ListCard>
+      </AppointmentDetails>
       {note ? <ConsultationNoteCard appointment={appointment} /> : null}
       {patient?.latestResult && <Disclaimer />}
-      {isBooked && <CancelAppointmentButton appointmentId={id} />}
+      {isBooked && <SecondaryActions appointment={appointment} />}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { ButtonProps } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { ButtonRow } from '@/components/care/ButtonRow';
 import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
@@ -9,7 +10,6 @@ import { useHasPassed } from '@/hooks/useClock';
 import type { Appointment } from '@/services/api/generated';
 
 import { ConsultationRow } from './ConsultationRow';
-import { ButtonRow } from './ButtonRow';
 import { OutcomeButtons } from './OutcomeButtons';
 import { useJoinCallButton } from './useJoinCallButton';
 

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ErrorBanner } from '@/components/Banner';
 import type { ButtonProps } from '@/components/Button';
+import { ButtonRow } from '@/components/care/ButtonRow';
 import { playSuccessHaptic } from '@/components/haptics';
 import { useSaveOutcomeMutation } from '@/hooks/useConsultation';
 import { useServices } from '@/hooks/useServices';
+import { useIsPatientWaiting } from '@/hooks/useWaitingPatients';
 import { needsNote } from '@/lib/consultation/agenda';
 import type { Appointment, OutcomeInput } from '@/services/api/generated';
-
-import { ButtonRow } from './ButtonRow';
 
 type Outcome = OutcomeInput['status'];
 
@@ -35,7 +35,8 @@ interface OutcomeButtonsProps {
 export function OutcomeButtons({ appointment, isPrimary }: OutcomeButtonsProps) {
   const navigation = useNavigation();
   const { dialogs } = useServices();
-  const saveOutcome = useSaveOutcomeMutation(appointment.id, (saved) => {
+  const isPatientWaiting = useIsPatientWaiting(appointment);
+  const saveMutation = useSaveOutcomeMutation(appointment.id, (saved) => {
     playSuccessHaptic();
     if (needsNote(saved) && navigation.isFocused())
       navigation.navigate('ConsultationNote', { appointmentId: saved.id });
@@ -44,21 +45,21 @@ export function OutcomeButtons({ appointment, isPrimary }: OutcomeButtonsProps) 
   async function confirmOutcome(status: Outcome) {
     const { label, ...texts } = OUTCOME_TEXTS[status];
     if (await dialogs.confirmAction({ ...texts, confirmLabel: label, cancelLabel: 'Not yet' }))
-      saveOutcome.mutate({ status });
+      saveMutation.mutate({ status });
   }
 
   const outcomes: Outcome[] =
-    appointment.status === 'no_show' ? ['completed'] : ['no_show', 'completed'];
+    appointment.status === 'no_show' || isPatientWaiting ? ['completed'] : ['no_show', 'completed'];
   const buttons = outcomes.map((status): ButtonProps => ({
     label: OUTCOME_TEXTS[status].label,
     variant: isPrimary && status === 'completed' ? 'primary' : 'secondary',
-    isBusy: saveOutcome.isPending && saveOutcome.variables.status === status,
-    isDisabled: saveOutcome.isPending && saveOutcome.variables.status !== status,
+    isBusy: saveMutation.isPending && saveMutation.variables.status === status,
+    isDisabled: saveMutation.isPending && saveMutation.variables.status !== status,
     onPress: () => void confirmOutcome(status),
   }));
   return (
     <>
-      <ErrorBanner error={saveOutcome.error} />
+      <ErrorBanner error={saveMutation.error} />
       <ButtonRow buttons={buttons} />
     </>
   );

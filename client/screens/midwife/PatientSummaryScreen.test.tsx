@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { setDeviceTime } from '@/testing/clock';
 import { createProblem, neverRespond, type Routes } from '@/testing/fakeServer';
@@ -95,4 +95,49 @@ test('a failed summary offers a retry', async () => {
   await renderSummary({ [SUMMARY_ROUTE]: createProblem(500, 'internal_error') });
 
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeVisible();
+});
+
+describe('during a call', () => {
+  async function openSummaryFromCall() {
+    const { services } = await renderMidwifeApp({
+      route: ['Call', { appointmentId: 'appointment-1' }],
+      routes: {
+        [SUMMARY_ROUTE]: SUMMARY,
+        'POST /appointments/:id/call': { callChannel: 'channel-1', iceServers: [] },
+      },
+    });
+    await screen.findByText('Waiting for Maya');
+    await act(async () => services.call.connectRemote());
+    await pressButton('Summary');
+    await screen.findByText('Read-only');
+    return services.call;
+  }
+
+  test('opening the summary keeps the call connected', async () => {
+    const call = await openSummaryFromCall();
+
+    expect(call.getState().status).toBe('connected');
+  });
+
+  test('the call bar returns to the call', async () => {
+    await openSummaryFromCall();
+
+    await pressButton(/Return to the call/);
+
+    expect(await screen.findByRole('button', { name: 'Hang up' })).toBeVisible();
+  });
+
+  test('the call bar says when the patient hangs up', async () => {
+    const call = await openSummaryFromCall();
+
+    await act(async () => call.endCall('remoteLeft'));
+
+    expect(screen.getByRole('button', { name: /Call ended/ })).toBeVisible();
+  });
+
+  test('the summary has no link that could start a second call', async () => {
+    await openSummaryFromCall();
+
+    expect(screen.queryByRole('button', { name: /· Video/ })).toBeNull();
+  });
 });

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 
-import { Banner, ErrorBanner } from '@/components/Banner';
+import { ReportStatusBanner } from '@/components/care/ReportStatusBanner';
 import { EmptyState } from '@/components/EmptyState';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
@@ -8,7 +8,6 @@ import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { ExpandableList } from '@/components/summary/ExpandableList';
 import { HealthSummary } from '@/components/summary/HealthSummary';
-import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { MODE_ICONS, MODE_LABELS } from '@/constants/care';
 import { useCurrentMinute, useToday } from '@/hooks/useClock';
@@ -21,22 +20,28 @@ import type { ScreenProps } from '@/navigation/types';
 import type { Appointment } from '@/services/api/generated';
 
 import { getStatusTag } from './appointmentTexts';
+import { CallBar } from './CallBar';
 import { OfflineBanner } from './OfflineBanner';
 import { PatientHeader } from './PatientHeader';
 
 export function PatientSummaryScreen({ navigation, route }: ScreenProps<'PatientSummary'>) {
   const today = useToday();
   const summaryQuery = usePatientSummaryQuery(route.params.patientId);
-  const openAttachment = useOpenAttachmentMutation();
+  const openMutation = useOpenAttachmentMutation();
+  const hasReportStatus = openMutation.isPending || openMutation.isError;
+  const isAboveCall = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name === 'Call'),
+  );
 
   return (
     <Screen
       onRefresh={summaryQuery.refetch}
       footer={
-        openAttachment.isPending ? (
-          <Banner tone="neutral" icon="download" message="Opening the report…" />
-        ) : (
-          openAttachment.isError && <ErrorBanner error={openAttachment.error} />
+        (hasReportStatus || isAboveCall) && (
+          <>
+            {hasReportStatus && <ReportStatusBanner error={openMutation.error} />}
+            {isAboveCall && <CallBar />}
+          </>
         )
       }
     >
@@ -45,23 +50,13 @@ export function PatientSummaryScreen({ navigation, route }: ScreenProps<'Patient
           summary ? (
             <>
               <OfflineBanner />
-              <PatientHeader patient={summary.patient}>
-                <Tag icon="eye" label="Read-only" />
-              </PatientHeader>
-              <ExpandableList
-                name="Consultations"
-                items={summary.appointments
-                  .filter(({ status }) => status !== 'cancelled')
-                  .reverse()}
-                initialCount={1}
-                renderItem={(appointment) => (
-                  <ConsultationLink key={appointment.id} initialAppointment={appointment} />
-                )}
-              />
+              <PatientHeader patient={summary.patient} tag={{ icon: 'eye', label: 'Read-only' }} />
+              {/* A consultation offers Join call, which would end the call in progress. */}
+              {!isAboveCall && <ConsultationList appointments={summary.appointments} />}
               <HealthSummary
                 record={{ ...summary, results: summary.submissions as ScreeningResult[] }}
                 today={today}
-                onOpenAttachment={openAttachment.isPending ? undefined : openAttachment.mutate}
+                onOpenAttachment={openMutation.isPending ? undefined : openMutation.mutate}
               />
               <Text variant="caption" color="textSecondary" align="center">
                 The patient can see when you open this summary or a report.
@@ -78,6 +73,19 @@ export function PatientSummaryScreen({ navigation, route }: ScreenProps<'Patient
         }
       </QueryBoundary>
     </Screen>
+  );
+}
+
+function ConsultationList({ appointments }: { appointments: Appointment[] }) {
+  return (
+    <ExpandableList
+      name="Consultations"
+      items={appointments.filter(({ status }) => status !== 'cancelled').reverse()}
+      initialCount={1}
+      renderItem={(appointment) => (
+        <ConsultationLink key={appointment.id} initialAppointment={appointment} />
+      )}
+    />
   );
 }
 

@@ -14,20 +14,20 @@ import { MODE_LABELS } from '@/constants/care';
 import { useCurrentMinute, useToday } from '@/hooks/useClock';
 import { useDiscardPrompt } from '@/hooks/useFormExit';
 import { usePublishSlotsMutation, useWeekSlotsQuery } from '@/hooks/useSchedule';
-import { toCalendarDate, toLocalDate } from '@/lib/date/calendarDate';
+import { toCalendarDate } from '@/lib/date/calendarDate';
+import { getWeekday } from '@/lib/date/weekday';
 import { planSlots, type SlotPlan } from '@/lib/schedule/planSlots';
 import { getWeek } from '@/lib/schedule/week';
 import { formatCount } from '@/lib/text/formatCount';
 import type { ScreenProps } from '@/navigation/types';
-import type { CalendarDate, Centre, ConsultationMode } from '@/services/api/generated';
+import type { CalendarDate, Centre, ConsultationMode, Weekday } from '@/services/api/generated';
 
 import { CentreField } from './CentreField';
 import { type Hours, HoursFields } from './HoursFields';
 import { WeekPicker } from './WeekPicker';
 
 interface SlotForm extends Hours {
-  /** 0 is Sunday. */
-  weekdays: number[];
+  weekdays: Weekday[];
   mode: ConsultationMode;
   centre?: Centre;
 }
@@ -46,16 +46,16 @@ export function PublishSlotsScreen({ navigation, route }: ScreenProps<'PublishSl
   const [form, setForm] = useState(DEFAULT_FORM);
   const week = getWeek(weekDate, today);
   const slotsQuery = useWeekSlotsQuery(week);
-  const publishSlots = usePublishSlotsMutation();
+  const publishMutation = usePublishSlotsMutation();
 
   const { mode, weekdays, startTime, endTime } = form;
   const centre = mode === 'centre' ? form.centre : undefined;
-  const dates = week.dates.filter((date) => weekdays.includes(toLocalDate(date).getDay()));
+  const dates = week.dates.filter((date) => weekdays.includes(getWeekday(date)));
   const pattern = { dates, startTime, endTime, timeZone: centre?.timeZone };
   const plan = planSlots(pattern, slotsQuery.data ?? [], now);
   const slots = plan.startTimestamps.map((startsAt) => ({ mode, startsAt, centreId: centre?.id }));
 
-  const firstPublishedSlot = publishSlots.isSuccess ? publishSlots.variables[0] : undefined;
+  const firstPublishedSlot = publishMutation.isSuccess ? publishMutation.variables[0] : undefined;
   useDiscardPrompt(form !== DEFAULT_FORM && !firstPublishedSlot);
   useEffect(() => {
     if (!firstPublishedSlot) return;
@@ -66,7 +66,7 @@ export function PublishSlotsScreen({ navigation, route }: ScreenProps<'PublishSl
   const updateForm = (change: Partial<SlotForm>) => setForm({ ...form, ...change });
 
   function toggleDate(date: CalendarDate) {
-    const weekday = toLocalDate(date).getDay();
+    const weekday = getWeekday(date);
     const otherWeekdays = weekdays.filter((selectedWeekday) => selectedWeekday !== weekday);
     updateForm({ weekdays: dates.includes(date) ? otherWeekdays : [...weekdays, weekday] });
   }
@@ -83,8 +83,8 @@ export function PublishSlotsScreen({ navigation, route }: ScreenProps<'PublishSl
     <Screen
       footer={
         <>
-          <ErrorBanner error={publishSlots.error} />
-          {disabledReason && !publishSlots.isPending && !publishSlots.isSuccess ? (
+          <ErrorBanner error={publishMutation.error} />
+          {disabledReason && !publishMutation.isPending && !publishMutation.isSuccess ? (
             <Text variant="caption" color="textSecondary" align="center">
               {disabledReason}
             </Text>
@@ -92,8 +92,8 @@ export function PublishSlotsScreen({ navigation, route }: ScreenProps<'PublishSl
           <Button
             label={disabledReason ? 'Publish' : `Publish ${formatCount(slots.length, 'slot')}`}
             isDisabled={disabledReason !== undefined}
-            isBusy={publishSlots.isPending}
-            onPress={() => publishSlots.mutate(slots, { onSuccess: playSuccessHaptic })}
+            isBusy={publishMutation.isPending}
+            onPress={() => publishMutation.mutate(slots, { onSuccess: playSuccessHaptic })}
           />
         </>
       }

@@ -35,13 +35,13 @@ export function ScheduleScreen({ navigation, route }: ScheduleScreenProps) {
   const selectedDate = route.params && route.params.date > today ? route.params.date : today;
   const week = getWeek(selectedDate, today);
   const scheduleQuery = useScheduleQuery(week);
-  const deleteSlot = useDeleteSlotMutation();
+  const deleteMutation = useDeleteSlotMutation();
   const getDay = (date: CalendarDate) =>
     scheduleQuery.data && buildDaySchedule(scheduleQuery.data, date, now);
   const selectedDay = getDay(selectedDate);
 
   function selectDate(date: CalendarDate) {
-    if (deleteSlot.isError) deleteSlot.reset();
+    if (deleteMutation.isError) deleteMutation.reset();
     navigation.setParams({ date });
   }
 
@@ -58,7 +58,7 @@ export function ScheduleScreen({ navigation, route }: ScheduleScreenProps) {
     <ListScreen
       chrome="tabBar"
       onRefresh={scheduleQuery.refetch}
-      footer={deleteSlot.isError && <ErrorBanner error={deleteSlot.error} />}
+      footer={deleteMutation.isError && <ErrorBanner error={deleteMutation.error} />}
       ListHeaderComponent={
         <Column gap="sm">
           <ScreenTitle
@@ -104,8 +104,8 @@ export function ScheduleScreen({ navigation, route }: ScheduleScreenProps) {
         ) : (
           <OpenSlotRow
             slot={item}
-            isDeleting={deleteSlot.isPending && deleteSlot.variables === item.id}
-            onDelete={() => deleteSlot.mutate(item.id)}
+            isDeleting={deleteMutation.isPending && deleteMutation.variables === item.id}
+            onDelete={() => deleteMutation.mutate(item.id)}
           />
         )
       }

@@ -86,6 +86,26 @@ test('a patient is waiting until she leaves the call', async () => {
   expect(screen.queryByText(/waiting for you/)).toBeNull();
 });
 
+test('a waiting patient cannot be marked as a no-show', async () => {
+  const { emitEvent } = await renderMidwifeApp({ now: AFTER_START });
+  await screen.findByRole('button', { name: 'No-show' });
+
+  await emitEvent(JOINED_EVENT);
+
+  await screen.findByText('Video · waiting for you');
+  expect(screen.queryByRole('button', { name: 'No-show' })).toBeNull();
+});
+
+test('an app left open overnight shows the new day', async () => {
+  const appointments = [createConsultation({ startsAt: toTimestamp('09:00', '2027-01-23') })];
+  await renderMidwifeApp({ appointments });
+  await screen.findByText('No appointments today');
+
+  await setDeviceTime(toTimestamp('07:00', '2027-01-23'));
+
+  expect(await screen.findByText(/Maya, 30/)).toBeVisible();
+});
+
 test('a disconnection clears the waiting state', async () => {
   const { emitEvent, getSocket } = await renderMidwifeApp();
   await act(async () => getSocket().acceptConnection());

@@ -62,8 +62,8 @@ function TodayAgenda({ schedule, today }: { schedule: Schedule; today: CalendarD
           isPrimary={index === 0}
         />
       ))}
-      <AgendaSection title="Later today" appointments={agenda.upcoming} />
       <AgendaSection title="Still to finish" appointments={agenda.incomplete} />
+      <AgendaSection title="Later today" appointments={agenda.upcoming} />
       <AgendaSection title="Finished" appointments={agenda.finished} />
       {isDayEmpty ? (
         <EmptyState

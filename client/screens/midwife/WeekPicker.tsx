@@ -1,19 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { playSelectionHaptic } from '@/components/haptics';
+import { DayTile } from '@/components/care/DayTile';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { useColors } from '@/components/useColors';
 import { RADII, SPACING } from '@/constants/theme';
-import { toLocalDate } from '@/lib/date/calendarDate';
 import { formatDate } from '@/lib/date/formatDate';
 import type { Week } from '@/lib/schedule/week';
 import type { CalendarDate } from '@/services/api/generated';
-
-// Seven tiles share one line, so their text cannot scale further.
-const MAX_FONT_SCALE = 1.3;
 
 interface DayState {
   isSelected: boolean;
@@ -53,72 +48,42 @@ export function WeekPicker({ week, role, getDayState, onPressDay, onChangeWeek }
         />
       </Row>
       <Row gap="xs" role={role === 'radio' ? 'radiogroup' : 'group'} aria-label="Days">
-        {dates.map((date) => (
-          <DayTile
-            key={date}
-            date={date}
-            role={role}
-            onPressDay={onPressDay}
-            {...getDayState(date)}
-          />
-        ))}
+        {dates.map((date) => {
+          const { marker, ...tileProps } = getDayState(date);
+          return (
+            <DayTile
+              isDense
+              key={date}
+              date={date}
+              role={role}
+              style={styles.tile}
+              onPress={onPressDay}
+              {...tileProps}
+            >
+              <DayMarker marker={marker} isSelected={tileProps.isSelected} />
+            </DayTile>
+          );
+        })}
       </Row>
     </Column>
   );
 }
 
-interface DayTileProps extends DayState, Pick<WeekPickerProps, 'role' | 'onPressDay'> {
-  date: CalendarDate;
-}
-
-function DayTile({ date, role, isSelected, description, marker, onPressDay }: DayTileProps) {
-  const colors = useColors();
-  const color = isSelected ? 'surface' : 'text';
-  const markerColor = isSelected ? colors.surface : colors.chart;
-  const dateText = formatDate(date, 'weekdayDayMonth');
+/** Keeps its size without a `marker`, so that the tiles do not resize as the schedule loads. */
+function DayMarker({ marker, isSelected }: DayState) {
+  const color = useColors()[isSelected ? 'surface' : 'chart'];
   return (
-    <Touchable
-      role={role}
-      aria-label={description ? `${dateText}, ${description}` : dateText}
-      aria-checked={isSelected}
-      onPress={() => {
-        playSelectionHaptic();
-        onPressDay(date);
-      }}
+    <Column
       style={[
-        styles.tile,
-        isSelected
-          ? { backgroundColor: colors.text, borderColor: colors.text }
-          : { backgroundColor: colors.surface, borderColor: colors.border },
+        styles.marker,
+        marker && { borderWidth: 1.5, borderColor: color },
+        marker === 'filled' && { backgroundColor: color },
       ]}
-    >
-      <Text color={color} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.weekday}>
-        {formatDate(date, 'shortWeekday')}
-      </Text>
-      <Text variant="subheading" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {toLocalDate(date).getDate()}
-      </Text>
-      <Column
-        style={[
-          styles.marker,
-          marker && { borderWidth: 1.5, borderColor: markerColor },
-          marker === 'filled' && { backgroundColor: markerColor },
-        ]}
-      />
-    </Touchable>
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    gap: 2,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
-    borderRadius: RADII.tile,
-    borderWidth: 1,
-  },
-  weekday: { fontSize: 11, lineHeight: 16 },
+  tile: { flex: 1, paddingTop: SPACING.md },
   marker: { width: 7, height: 7, borderRadius: RADII.pill },
 });

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { ButtonProps } from '@/components/Button';
-import { useHasPassed } from '@/hooks/useClock';
-import { formatDate } from '@/lib/date/formatDate';
+import { useJoinWindow } from '@/hooks/useJoinWindow';
 import type { Appointment } from '@/services/api/generated';
 
 interface JoinCallButton {
@@ -13,17 +12,16 @@ interface JoinCallButton {
 /** Undefined when the appointment has no call, or its join window has closed. */
 export function useJoinCallButton(appointment: Appointment): JoinCallButton | undefined {
   const navigation = useNavigation();
-  const { id, mode, status, joinOpensAt, joinClosesAt } = appointment;
-  const hasOpened = useHasPassed(joinOpensAt);
-  const hasClosed = useHasPassed(joinClosesAt);
-  if (mode !== 'video' || status !== 'booked' || hasClosed) return undefined;
+  const joinWindow = useJoinWindow(appointment);
+  if (!joinWindow || joinWindow.status === 'closed') return undefined;
+  const isDisabled = joinWindow.status === 'upcoming';
   return {
     props: {
       label: 'Join call',
       icon: 'video',
-      isDisabled: !hasOpened,
-      onPress: () => navigation.navigate('Call', { appointmentId: id }),
+      isDisabled,
+      onPress: () => navigation.navigate('Call', { appointmentId: appointment.id }),
     },
-    disabledReason: hasOpened ? undefined : `You can join from ${formatDate(joinOpensAt, 'time')}`,
+    disabledReason: isDisabled ? joinWindow.description : undefined,
   };
 }

@@ -18,5 +18,5 @@ export function ButtonRow({ buttons }: { buttons: ButtonProps[] }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '44%', paddingHorizontal: SPACING.md },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '44%', paddingHorizontal: SPACING.md },
 });
