@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import { expect, type Page, test } from '@playwright/test';
+import { type Browser, expect, type Page, test } from '@playwright/test';
 
 import { getButton, getText, openTab, signIn } from '../support/app';
 import {
@@ -8,12 +9,14 @@ import {
   createCentre,
   createScoredPatient,
   createSlot,
+  dropCall,
   getSlotTimes,
   openCentreSlots,
   signInOnNewPage,
+  waitForCallStatus,
 } from '../support/care';
 import { executeSql } from '../support/database';
-import { createMidwife, createPatient } from '../support/users';
+import { createMidwife, createPatient, setSubscription } from '../support/users';
 
 const countDecodedFrames = (page: Page) =>
   page
@@ -89,25 +92,74 @@ test('an appointment that starts in 20 hours cannot be cancelled', async ({ page
   await expect(getText(page, 'cannot be changed in the last 24 hours')).toBeVisible();
 });
 
-test('a call joined 5 minutes before the start connects video both ways', async ({
-  page,
-  browser,
-}) => {
+/** Joins a call that starts in 5 minutes, as a new patient on `page` and as her midwife. */
+async function joinCall(page: Page, browser: Browser) {
   const patient = await createScoredPatient();
   const midwife = await createMidwife();
   await createAppointment(patient, midwife, 5);
   await signIn(page, patient);
   const midwifePage = await signInOnNewPage(browser, midwife);
-
   await getButton(midwifePage, /^Join call/).click();
   await openTab(page, 'Care');
   await getButton(page, 'Join call').click();
+  return { patient, midwifePage };
+}
+
+test('a call joined 5 minutes before the start connects video both ways', async ({
+  page,
+  browser,
+}) => {
+  const { midwifePage } = await joinCall(page, browser);
 
   for (const currentPage of [page, midwifePage])
     await expect
       .poll(() => countDecodedFrames(currentPage), { timeout: 60_000 })
       .toBeGreaterThan(5);
   await midwifePage.close();
+});
+
+test('a dropped call resumes without any action from the patient', async ({ page, browser }) => {
+  const { midwifePage } = await joinCall(page, browser);
+  await waitForCallStatus(page, 'Connected');
+  await dropCall(page, midwifePage);
+  await getButton(midwifePage, 'Rejoin call').click();
+
+  await page.context().setOffline(false);
+
+  await expect(getText(page, /^Connected$/)).toBeVisible({ timeout: 60_000 });
+  await midwifePage.close();
+});
+
+test('a call continues while the midwife opens a report', async ({ page, browser }) => {
+  const { patient, midwifePage } = await joinCall(page, browser);
+  const path = { id: randomUUID() };
+  const file = new File(['%PDF-1.7\n'], 'scan.pdf', { type: 'application/pdf' });
+  await patient.api.saveExam({ path, body: { type: 'mri', status: 'done' } });
+  await patient.api.saveExamAttachment({ path, body: { file } });
+  await waitForCallStatus(page, 'Connected');
+  await getButton(midwifePage, 'Summary').click();
+  await openTab(midwifePage, 'Exams');
+
+  const download = midwifePage.waitForEvent('download');
+  await getButton(midwifePage, /scan\.pdf/).click();
+  await download;
+
+  const frameCount = await countDecodedFrames(page);
+  await expect.poll(() => countDecodedFrames(page)).toBeGreaterThan(frameCount);
+  await midwifePage.close();
+});
+
+test('a lapsed subscriber opens her summary from her appointment', async ({ page }) => {
+  const patient = await createScoredPatient();
+  await setSubscription(patient, 'expired');
+  await createAppointment(patient, await createMidwife(), 12 * 60);
+  await signIn(page, patient);
+  await openTab(page, 'Care');
+  await getButton(page, /Starts in/).click();
+
+  await getButton(page, /^Health summary/).click();
+
+  await expect(page.getByRole('heading', { name: 'Scores and answers' })).toBeVisible();
 });
 
 test('an attached report opens with the bytes that were uploaded', async ({ page }) => {

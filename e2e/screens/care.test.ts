@@ -1,6 +1,6 @@
 import { type Page, test } from '@playwright/test';
 
-import { getButton, getText, openTab, signIn } from '../support/app';
+import { getButton, getText, goBack, openTab, signIn } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import {
   bookSlot,
@@ -8,12 +8,12 @@ import {
   createCentre,
   createScoredPatient,
   createSlot,
+  dropCall,
   getSlotTimes,
   signInOnNewPage,
+  waitForCallStatus,
 } from '../support/care';
 import { createMidwife, createPatient, type TestUser } from '../support/users';
-
-const goBack = (page: Page) => page.getByLabel(/back$/).filter({ visible: true }).click();
 
 async function openCareTab(page: Page, patient: TestUser) {
   await signIn(page, patient);
@@ -41,6 +41,24 @@ test('locked care, and a first exam', async ({ page }) => {
     buffer: Buffer.from('%PDF-1.7\n'.padEnd(240_000)),
   });
   await captureScreen(getButton(page, 'Open report'), 'exam-reviewed');
+});
+
+test('no appointments, and locked booking', async ({ page }) => {
+  await signIn(page, await createPatient());
+  await openTab(page, 'Record');
+  await getButton(page, /^Appointments/).click();
+  await captureScreen(getText(page, 'No appointments yet'), 'appointment-list-empty');
+  await getButton(page, 'Book a consultation').click();
+  await captureScreen(getText(page, 'Start with a short test'), 'booking-locked');
+});
+
+test('an appointment without an outcome', async ({ page }) => {
+  const patient = await createScoredPatient();
+  await createAppointment(patient, await createMidwife(), -24 * 60);
+  await openCareTab(page, patient);
+  await captureScreen(getButton(page, /Ended/), 'care-past');
+  await getButton(page, /Ended/).click();
+  await captureScreen(getText(page, 'has not updated'), 'appointment-ended');
 });
 
 test('video booking', async ({ page, context }) => {
@@ -159,12 +177,12 @@ test('call refused by the device', async ({ page }) => {
   await captureScreen(getButton(page, 'Open settings'), 'call-permission');
 });
 
-test('call between both roles', async ({ page, browser }) => {
+test('call between both roles', async ({ page, context, browser }) => {
   // Two video streams are encoded in software while the screens are captured.
   test.slow();
   const patient = await createScoredPatient();
   const midwife = await createMidwife();
-  await createAppointment(patient, midwife, 5);
+  await createAppointment(patient, midwife, -5);
   await openCareTab(page, patient);
   await getButton(page, 'Join call').click();
   await captureScreen(getText(page, 'Waiting for Claire Martin'), 'call-waiting');
@@ -172,6 +190,15 @@ test('call between both roles', async ({ page, browser }) => {
   await getButton(midwifePage, /^Join call/).click();
   await getButton(page, 'Mute').click();
   await captureScreen(getText(page, /^Connected$/), 'call-connected');
+  await captureScreen(getText(midwifePage, /^Connected$/), 'call-midwife');
+  await getButton(midwifePage, 'Summary').click();
+  await captureScreen(getText(midwifePage, 'Read-only'), 'midwife-summary-in-call');
+  await getButton(midwifePage, /Return to the call/).click();
+  await dropCall(page, midwifePage);
+  await captureScreen(getText(page, /^Reconnecting$/), 'call-reconnecting');
+  await context.setOffline(false);
+  await getButton(midwifePage, 'Rejoin call').click();
+  await waitForCallStatus(page, 'Connected');
   await getButton(midwifePage, 'Hang up').click();
   await captureScreen(getText(page, 'Call ended'), 'call-ended');
   await midwifePage.close();

@@ -1,8 +1,8 @@
-import { type Page, test } from '@playwright/test';
+import { test } from '@playwright/test';
 
 import type { SlotInput } from '@/services/api/generated';
 
-import { getButton, getText, openTab, signIn } from '../support/app';
+import { getButton, getText, goBack, openTab, signIn } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { createAppointment, signInOnNewPage } from '../support/care';
 import {
@@ -23,8 +23,6 @@ test.beforeEach(({ page }) => {
 
 const LONG_NAME = 'Maximiliana-Alexandra de la Tour';
 const NOTE = 'We talked through your pain and your score. The next step is a pelvic ultrasound.';
-
-const goBack = (page: Page) => page.getByLabel(/back$/).filter({ visible: true }).click();
 
 async function bookNewPatient(
   midwife: TestUser,

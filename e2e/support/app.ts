@@ -12,6 +12,8 @@ export const getText = (page: Page, text: string | RegExp) =>
 export const openTab = (page: Page, name: string) =>
   page.getByRole('tab', { name, exact: true }).click();
 
+export const goBack = (page: Page) => page.getByLabel(/back$/).filter({ visible: true }).click();
+
 export async function requestCode(page: Page, email: string) {
   await page.goto('/');
   await page.getByLabel('Email address').fill(email);

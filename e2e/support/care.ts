@@ -4,7 +4,7 @@ import type { Browser, Page } from '@playwright/test';
 
 import type { Appointment, Slot, SlotInput } from '@/services/api/generated';
 
-import { getButton, openTab, signIn } from './app';
+import { getButton, getText, openTab, signIn } from './app';
 import { executeSql } from './database';
 import { createPatient, submitQuestionnaire, type TestUser } from './users';
 
@@ -88,4 +88,18 @@ export async function signInOnNewPage(browser: Browser, user: TestUser): Promise
   const page = await browser.newPage();
   await signIn(page, user);
   return page;
+}
+
+export const waitForCallStatus = (page: Page, status: 'Connected' | 'Reconnecting') =>
+  getText(page, new RegExp(`^${status}$`)).waitFor({ timeout: 60_000 });
+
+/**
+ * Takes `page` offline in a connected call. Offline emulation does not affect WebRTC, so
+ * `remotePage` stops the media by hanging up, a signal that `page` can no longer receive.
+ */
+export async function dropCall(page: Page, remotePage: Page) {
+  await page.context().setOffline(true);
+  await page.waitForFunction(() => !navigator.onLine);
+  await getButton(remotePage, 'Hang up').click();
+  await waitForCallStatus(page, 'Reconnecting');
 }
