@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { SPACING, type Tone } from '@/constants/theme';
 
@@ -9,6 +10,9 @@ import { Tag, type TagProps } from './Tag';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useIsCompact } from './useIsCompact';
+
+/** Below this width, divided by the font scale, the decorative icon would force words to break. */
+const MIN_WIDTH_WITH_ICON = 220;
 
 interface ListRowProps {
   title: string;
@@ -37,9 +41,11 @@ export function ListRow({
   isDense,
 }: ListRowProps) {
   const isCompact = useIsCompact();
+  const { width, fontScale } = useWindowDimensions();
+  const isIconVisible = width / fontScale >= MIN_WIDTH_WITH_ICON;
   const content = (
     <Row gap="md" style={!isDense && { paddingVertical: SPACING.md }}>
-      {leading ?? (icon && <Disc icon={icon} tone={tone} />)}
+      {leading ?? (icon && isIconVisible && <Disc icon={icon} tone={tone} />)}
       <Column grow gap="xs" align="flex-start">
         <Column style={{ alignSelf: 'stretch' }}>
           <Text weight="semibold">{title}</Text>

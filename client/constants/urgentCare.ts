@@ -30,8 +30,8 @@ export interface WarningSign {
 
 export const EMERGENCY_SIGNS: WarningSign[] = [
   {
-    title: 'Sudden or severe pain',
-    detail: 'Or fast-growing pain, in your belly or pelvis. Above all if you could be pregnant',
+    title: 'Sudden, severe or fast-rising pain',
+    detail: 'In your belly or pelvis, above all if you could be pregnant',
   },
   { title: 'Pain with fainting' },
   {
@@ -45,7 +45,7 @@ export const EMERGENCY_SIGNS: WarningSign[] = [
     title: 'Feeling ill with a tampon in',
     detail: 'A high fever, rash or faintness. Take it out first',
   },
-  { title: 'Pain and unable to pee or poo', detail: 'Or to keep fluids down' },
+  { title: 'Pain and unable to pee or poo', detail: 'Or pain and unable to keep fluids down' },
   { title: 'Feeling you might end your life' },
 ];
 

@@ -51,7 +51,7 @@ function CountryList({ country, onChange, onClose }: CountryFieldProps & { onClo
       header={
         <>
           <SectionTitle
-            title="Where do you live?"
+            title="Your country"
             action={<IconButton icon="x" label="Close" onPress={onClose} />}
           />
           <TextField

@@ -9,6 +9,7 @@ import { OptionCard } from '@/components/OptionCard';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
+import { useIsCompact } from '@/components/useIsCompact';
 import { SPACING } from '@/constants/theme';
 import { useSignOutMutation } from '@/hooks/useSignOut';
 import { useSaveProfileMutation } from '@/hooks/useUser';
@@ -25,11 +26,13 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>) 
   const [hasConsented, setHasConsented] = useState(false);
   const saveProfile = useSaveProfileMutation();
   const signOut = useSignOutMutation();
+  const isCompact = useIsCompact();
   const canContinue = hasConsented && form.birthYear !== '';
 
   return (
     <Screen
       chrome="none"
+      isFooterInline={isCompact}
       footer={
         <>
           {!isFieldError(saveProfile.error) && <ErrorBanner error={saveProfile.error} />}

@@ -44,6 +44,7 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
 
   return (
     <Screen
+      isFooterInline={isCompact}
       footer={
         <>
           {code.length === CODE_LENGTH && (
@@ -76,7 +77,7 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
       {codeRequest.isSuccess && (
         <Banner tone="success" icon="check" message="A new code is on its way." />
       )}
-      <Column align="center" gap="lg">
+      <Column align="center" gap="lg" style={{ paddingBottom: SPACING.sm }}>
         <Text variant="caption" color="textSecondary" align="center">
           Not there? Look in your spam folder.
         </Text>

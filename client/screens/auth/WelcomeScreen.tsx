@@ -75,7 +75,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           <Button label="Send me a code" isBusy={codeRequest.isPending} onPress={requestCode} />
           <AppleSignInButton />
           <Text variant="caption" color="onHeroSecondary" align="center">
-            No ads. No trackers. Delete your data any time.
+            No ads. No trackers.{isCompact ? '\n' : ' '}Delete your data any time.
           </Text>
         </>
       }
@@ -88,7 +88,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           </Text>
         </Row>
         <Bouquet size={Math.min(290, Math.max(88, height - 570))} />
-        <Column gap="md">
+        <Column gap="md" style={{ maxWidth: 320 }}>
           <Text role="heading" variant="title" color="onHero" align="center">
             {'Period pain\ndeserves answers'}
           </Text>

@@ -72,3 +72,16 @@ test('an edited name appears on Home', async () => {
 
   expect(await screen.findByText('Hello, Léa')).toBeVisible();
 });
+
+test('a failed edit stays on the form', async () => {
+  await renderApp({
+    route: ['EditProfile'],
+    routes: { 'PUT /me': createProblem(503, 'service_unavailable') },
+  });
+  await typeText('Name', 'Léa');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert', { name: /unavailable/ })).toBeVisible();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Léa');
+});

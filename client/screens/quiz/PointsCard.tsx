@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
@@ -8,13 +10,16 @@ import type { Badge } from '@/services/api/generated';
 
 import { BadgeArtwork } from './BadgeArtwork';
 
+const MIN_TEXT_WIDTH = 90;
+
 export function PointsCard({ points, badges }: { points: number; badges: Badge[] }) {
   const separator = useIsCompact() ? '\n' : ' · ';
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   const earnedCount = badges.filter(({ earnedAt }) => earnedAt).length;
   return (
     <Card accessible background="heroCard" style={{ paddingHorizontal: SPACING.xl }}>
       <Row wrap gap="sm">
-        <Column style={{ flexGrow: 1, flexBasis: 90 }}>
+        <Column style={{ flexGrow: 1, flexBasis }}>
           <Text variant="display" color="onHero" numberOfLines={1} adjustsFontSizeToFit>
             {points}
           </Text>

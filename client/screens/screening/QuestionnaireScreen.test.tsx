@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createProblem } from '@/testing/fakeServer';
 import { SUBSCRIPTIONS } from '@/testing/fixtures/account';
-import { createQuestionnaire } from '@/testing/fixtures/screening';
+import { createAdviceItem, createQuestionnaire } from '@/testing/fixtures/screening';
 import { pressButton, pressControl, renderApp, setOnline } from '@/testing/renderApp';
 
 const COMPLETE_DRAFT = {
@@ -116,6 +116,32 @@ test('an answer changed in the review is submitted', async () => {
     q2: 'no',
     q3: 'no',
   });
+});
+
+test('an answer to a question outside the version is not submitted', async () => {
+  const { server } = await resumeDraft({
+    ...COMPLETE_DRAFT,
+    answers: { ...COMPLETE_DRAFT.answers, q4: 'yes' },
+  });
+
+  await pressButton('See my result');
+
+  await screen.findByRole('img', { name: '65 out of 100' });
+  const actual = server.listRequests('POST /submissions/:id/submit')[0].body.answers;
+  expect(actual).toEqual(COMPLETE_DRAFT.answers);
+});
+
+test('a new result replaces the cached advice', async () => {
+  const { server } = await renderApp({ tab: ['Learn'], drafts: [COMPLETE_DRAFT] });
+  await screen.findByText('Advice that fits you');
+  server.routes['GET /advice'] = { kind: 'risk', band: 'high', items: [createAdviceItem()] };
+
+  await pressControl('tab', 'Home');
+  await pressButton('Continue the questionnaire');
+  await pressButton('See my result');
+  await pressButton('See your advice');
+
+  expect(await screen.findByText('Ask about an ultrasound')).toBeVisible();
 });
 
 test('a retake starts from the intro', async () => {

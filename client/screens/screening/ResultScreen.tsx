@@ -79,7 +79,8 @@ function ResultDetails({
         <Tag label={BAND_LABELS[kind][band]} tone={BAND_TONES[band]} />
         <Text align="center">{BAND_EXPLANATIONS[kind][band]}</Text>
         <Text variant="caption" color="textSecondary" align="center">
-          {formatDate(result.submittedAt, 'full')} · Questionnaire version {result.version}
+          {formatDate(result.submittedAt, 'full')}
+          {isCompact ? '\n' : ' · '}Questionnaire version {result.version}
         </Text>
       </Card>
       <Disclaimer />
@@ -90,7 +91,7 @@ function ResultDetails({
           <ListRow
             icon="heart"
             title="Book a consultation"
-            subtitle="This result is all you need"
+            subtitle="No risk score needed"
             onPress={openBooking}
           />
         </ListCard>

@@ -107,7 +107,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
         <Text color="onHeroSecondary" align="center">
           {hasLapsed
             ? 'Your subscription has ended. What you recorded is still yours to read and export.'
-            : 'Booking, advice and quizzes stay free.'}
+            : 'Everything you need to be heard.\nBooking and advice stay free.'}
         </Text>
       </Column>
       <BenefitList />
