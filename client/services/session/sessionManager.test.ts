@@ -136,3 +136,40 @@ test('a failed erasure still cancels the reminders', async () => {
 
   expect(services.reminders.cancelAll).toHaveBeenCalled();
 });
+
+test("a late 401 of the previous account does not end the next account's session", async () => {
+  const manager = createManager();
+  const { api } = await signIn(manager, createUser());
+  await manager.eraseSession();
+  await signIn(manager, createUser({ id: 'user-2' }));
+
+  await expect(api.saveCycleDays({ body: { changes: [] } })).rejects.toMatchObject({ status: 401 });
+  await manager.restoreSession();
+
+  expect(manager.store.getState().status).toBe('signedIn');
+});
+
+test('a reinstall starts signed out although the keychain kept the token', async () => {
+  const services = createServices();
+  const { close } = await signIn(createManager(services), createUser());
+  await close();
+  services.keyValueStore.entries.clear();
+  const manager = createManager(services);
+
+  await manager.restoreSession();
+
+  expect(manager.store.getState().status).toBe('signedOut');
+});
+
+test('a transient query is not persisted', async () => {
+  const { queryClient, storage } = await signIn(createManager(), createUser());
+
+  await queryClient.fetchQuery({
+    queryKey: ['price'],
+    queryFn: () => '€4.99',
+    meta: { isTransient: true },
+  });
+  await storage.close();
+
+  expect(storage.readEntries('').map(({ queryKey }) => queryKey)).toEqual([['user']]);
+});
