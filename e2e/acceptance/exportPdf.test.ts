@@ -1,3 +1,4 @@
+import { getRelativeDate } from '../support/tracking';
 import { randomUUID } from 'node:crypto';
 
 import { expect, type Page, test } from '@playwright/test';
@@ -10,7 +11,6 @@ import {
   chooseFile,
   downloadSummaryHtml,
   extractPageTexts,
-  getDateDaysAgo,
   openExportScreen,
   openImportScreen,
   printPdf,
@@ -49,7 +49,7 @@ test('a note containing markup prints as typed', async ({ page }) => {
   const note = '<script>alert("pain")</script> heat & rest &amp; <b>tea</b>';
   const subscriber = await createSubscriber();
   await subscriber.api.saveCycleDays({
-    body: { changes: [{ date: getDateDaysAgo(2), note, updatedAt: new Date().toISOString() }] },
+    body: { changes: [{ date: getRelativeDate(-2), note, updatedAt: new Date().toISOString() }] },
   });
   await signIn(page, subscriber);
   await openExportScreen(page);
@@ -61,7 +61,7 @@ test('a note containing markup prints as typed', async ({ page }) => {
 
 test('the PDF includes logs that are not uploaded yet', async ({ page, context }) => {
   const subscriber = await createSubscriber();
-  const rows = [2, 3, 4].map((dayCount) => `${getDateDaysAgo(dayCount)},6`);
+  const rows = [2, 3, 4].map((dayCount) => `${getRelativeDate(-dayCount)},6`);
   await signIn(page, subscriber);
   await openImportScreen(page);
   await chooseFile(page, 'diary.csv', ['Date,Pain', ...rows].join('\n'));

@@ -1,13 +1,14 @@
+import { getRelativeDate } from '../support/tracking';
 import { expect, test } from '@playwright/test';
 
 import { createPeriodDays } from '@/testing/cycleDays';
 
 import { getButton, getText, signIn } from '../support/app';
-import { chooseFile, getDateDaysAgo, openImportScreen } from '../support/transfer';
+import { chooseFile, openImportScreen } from '../support/transfer';
 import { createSubscriber } from '../support/users';
 
 test('importing a file shows a prediction in the calendar', async ({ page }) => {
-  const measurements = createPeriodDays([28, 30], getDateDaysAgo(10)).map(({ date }) => ({
+  const measurements = createPeriodDays([28, 30], getRelativeDate(-10)).map(({ date }) => ({
     id: date,
     type: 'period',
     date,
@@ -20,7 +21,7 @@ test('importing a file shows a prediction in the calendar', async ({ page }) => 
   await getButton(page, 'Add to my diary').click();
   await getButton(page, 'See my calendar').click();
 
-  const expectedDate = new Date(getDateDaysAgo(10 - 29)).toLocaleDateString('en-GB', {
+  const expectedDate = new Date(getRelativeDate(29 - 10)).toLocaleDateString('en-GB', {
     day: 'numeric',
     month: 'long',
     timeZone: 'UTC',
@@ -30,7 +31,7 @@ test('importing a file shows a prediction in the calendar', async ({ page }) => 
 
 test('an import never overwrites an entry made on another device', async ({ page, context }) => {
   const subscriber = await createSubscriber();
-  const date = getDateDaysAgo(5);
+  const date = getRelativeDate(-5);
   await signIn(page, subscriber);
   await openImportScreen(page);
   await context.setOffline(true);

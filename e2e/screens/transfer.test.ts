@@ -1,3 +1,4 @@
+import { getRelativeDate } from '../support/tracking';
 import { test } from '@playwright/test';
 
 import { buildSummaryHtml } from '@/lib/pdf/buildSummaryHtml';
@@ -9,7 +10,6 @@ import { captureScreen } from '../support/captureScreen';
 import {
   chooseFile,
   downloadSummaryHtml,
-  getDateDaysAgo,
   openExportScreen,
   openImportScreen,
   printPdf,
@@ -18,10 +18,10 @@ import { createPatient, createSubscriber } from '../support/users';
 
 const DIARY_CSV = [
   'Date,Period,Pain,Weight',
-  ...createPeriodDays([28, 30, 27, 29, 31, 28], getDateDaysAgo(10)).map(
+  ...createPeriodDays([28, 30, 27, 29, 31, 28], getRelativeDate(-10)).map(
     ({ date }) => `${date},yes,6,61`,
   ),
-  `${getDateDaysAgo(-20)},yes,,`,
+  `${getRelativeDate(20)},yes,,`,
   'last Tuesday,yes,4,',
 ].join('\n');
 

@@ -3,12 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { addCalendarDays, toCalendarDate } from '@/lib/date/calendarDate';
-
 import { getButton, openTab } from './app';
-
-export const getDateDaysAgo = (dayCount: number) =>
-  addCalendarDays(toCalendarDate(new Date()), -dayCount);
 
 export async function openImportScreen(page: Page) {
   await openTab(page, 'Record');
