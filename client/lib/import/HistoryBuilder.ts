@@ -1,10 +1,10 @@
 import { compareByDate } from '@/lib/cycle/periods';
 import type { CalendarDate, CycleDay } from '@/services/api/generated';
 import { DayNoteSchema } from '@/services/api/generated/schemas.gen';
-import { isLoggedDay } from '@/lib/cycle/loggedDay';
+import { isLoggedDay, type DayFields } from '@/lib/cycle/loggedDay';
 
 import { SkipLog } from './SkipLog';
-import type { DayFields, HistoryFormat, ParsedHistory } from './types';
+import type { HistoryFormat, ParsedHistory } from './types';
 
 /** NUL and unpaired surrogates, which the server cannot store. */
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;

@@ -1,7 +1,7 @@
+import type { DayFields } from '@/lib/cycle/loggedDay';
 import type { CalendarDate } from '@/services/api/generated';
 
 import type { HistoryBuilder } from './HistoryBuilder';
-import type { DayFields } from './types';
 
 /** Keyed by `category:option`, for both of Clue's formats. */
 const FIELDS_BY_OPTION = new Map<string, DayFields>([

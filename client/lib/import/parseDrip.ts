@@ -1,3 +1,4 @@
+import type { DayFields } from '@/lib/cycle/loggedDay';
 import {
   type CsvRow,
   describeCell,
@@ -8,7 +9,7 @@ import {
   readCsvRows,
 } from './csvTable';
 import { HistoryBuilder } from './HistoryBuilder';
-import type { DayFields, ParseOptions, ParseResult } from './types';
+import type { ParseOptions, ParseResult } from './types';
 
 // Column keys are drip's headers after `normalizeKey`: `bleeding.value` is `bleedingvalue`.
 const BLEEDING_KEY = 'bleedingvalue';

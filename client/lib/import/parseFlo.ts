@@ -1,3 +1,4 @@
+import type { DayFields } from '@/lib/cycle/loggedDay';
 import { z } from 'zod';
 
 import { countDaysBetween } from '@/lib/date/calendarDate';
@@ -6,7 +7,7 @@ import { listDates } from '@/lib/date/listDates';
 import { parseIsoDate } from './dates';
 import { HistoryBuilder } from './HistoryBuilder';
 import { readDatedEntries } from './jsonEntries';
-import type { DayFields, ParsedHistory } from './types';
+import type { ParsedHistory } from './types';
 
 /** A longer period is taken to have a wrong end date. */
 const MAX_PERIOD_LENGTH = 60;

@@ -1,4 +1,4 @@
-import type { DayField } from '@/lib/cycle/loggedDay';
+import type { DayField, DayFields } from '@/lib/cycle/loggedDay';
 import { PainLevelSchema } from '@/services/api/generated/schemas.gen';
 
 import {
@@ -22,7 +22,7 @@ import {
   PERIOD_MARKER_KEYS,
   SYMPTOMS_BY_KEY,
 } from './spreadsheetTerms';
-import type { DayFields, ParseOptions, ParseResult } from './types';
+import type { ParseOptions, ParseResult } from './types';
 
 type CodedField = Exclude<DayField, 'note'>;
 

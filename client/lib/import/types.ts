@@ -9,8 +9,6 @@ export interface ParseOptions {
   dateOrder?: DateOrder;
 }
 
-export type DayFields = Omit<CycleDay, 'date' | 'updatedAt'>;
-
 export type SkipReason =
   | 'invalid_date'
   | 'invalid_value'

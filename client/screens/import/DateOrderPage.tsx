@@ -1,3 +1,6 @@
+import type { CalendarDate } from '@/services/api/generated';
+import { formatDate } from '@/lib/date/formatDate';
+import { parseDateCell } from '@/lib/import/dates';
 import { useState } from 'react';
 
 import { ErrorBanner } from '@/components/Banner';
@@ -10,12 +13,12 @@ import { describeImportFailure } from '@/lib/import/messages';
 import type { DateOrder, ImportFailure } from '@/lib/import/types';
 
 const OPTIONS: { dateOrder: DateOrder; label: string }[] = [
-  { dateOrder: 'day_first', label: 'Day first: 03/04 is 3 April' },
-  { dateOrder: 'month_first', label: 'Month first: 03/04 is 4 March' },
+  { dateOrder: 'day_first', label: 'Day first' },
+  { dateOrder: 'month_first', label: 'Month first' },
 ];
 
 interface DateOrderPageProps {
-  failure: ImportFailure;
+  failure: Extract<ImportFailure, { cause: 'ambiguous_date_order' }>;
   error: unknown;
   isBusy: boolean;
   onContinue: (dateOrder: DateOrder) => void;
@@ -46,7 +49,7 @@ export function DateOrderPage({ failure, error, isBusy, onContinue }: DateOrderP
         {OPTIONS.map(({ dateOrder, label }) => (
           <OptionCard
             key={dateOrder}
-            label={label}
+            label={describeOption(label, parseDateCell(failure.example, dateOrder))}
             isSelected={dateOrder === selectedOrder}
             onPress={() => setSelectedOrder(dateOrder)}
           />
@@ -54,4 +57,9 @@ export function DateOrderPage({ failure, error, isBusy, onContinue }: DateOrderP
       </Column>
     </Screen>
   );
+}
+
+/** `exampleDate` is null when the file's example is not a date in the option's order. */
+function describeOption(label: string, exampleDate: CalendarDate | null): string {
+  return exampleDate ? `${label}: ${formatDate(exampleDate, 'full')}` : label;
 }

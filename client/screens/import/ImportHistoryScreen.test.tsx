@@ -99,8 +99,8 @@ test('the import uploads only empty fields, stamped with the epoch', async () =>
 });
 
 test.each([
-  [/^Day first/, /^From (3 April|April 3,) 2024$/],
-  [/^Month first/, /^From (4 March|March 4,) 2024$/],
+  [/^Day first: April 3, 2024/, /^From (3 April|April 3,) 2024$/],
+  [/^Month first: March 4, 2024/, /^From (4 March|March 4,) 2024$/],
 ])('the answer %s resolves ambiguous dates', async (answer, expected) => {
   await chooseFile(createFile(AMBIGUOUS_CSV));
 
