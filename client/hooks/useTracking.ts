@@ -1,3 +1,4 @@
+import type { Diary } from '@/lib/cycle/diary';
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
@@ -7,12 +8,6 @@ import type { CycleDay, Treatment, TreatmentLog } from '@/services/api/generated
 import type { Collection } from '@/services/sync/collection';
 
 import { useAccount } from './useSession';
-
-export interface TrackingData {
-  cycleDays: CycleDay[];
-  treatments: Treatment[];
-  treatmentLogs: TreatmentLog[];
-}
 
 export function useCycleDays(): CycleDay[] {
   return useItems(useAccount().sync.collections.cycleDays);
@@ -27,7 +22,7 @@ export function useTreatmentLogs(): TreatmentLog[] {
 }
 
 /** Has no data before the first pull, unless the device already holds a record. */
-export function useTrackingQuery(): QueryState<TrackingData> {
+export function useTrackingQuery(): QueryState<Diary> {
   const { sync } = useAccount();
   const cycleDays = useCycleDays();
   const treatments = useTreatments();

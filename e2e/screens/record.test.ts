@@ -13,6 +13,9 @@ import {
 
 const getCard = (page: Page, name: string) => page.getByRole('region', { name });
 
+const expandCard = (page: Page, name: string) =>
+  getCard(page, name).getByRole('button', { expanded: false }).click();
+
 async function openTrends(page: Page) {
   await openTab(page, 'Calendar');
   await openTab(page, 'Trends');
@@ -26,8 +29,13 @@ test('trends, record and summary of the seeded member', async ({ page }) => {
   await captureScreen(getCard(page, 'Pain, last 90 days'), 'trends-selected-day');
   await captureScreen(getCard(page, 'Most frequent symptoms'), 'trends-symptoms');
   await captureScreen(getCard(page, 'Pain by cycle day'), 'trends-heat-map');
+  await captureScreen(page.getByRole('region').last(), 'trends-collapsed');
+  await expandCard(page, 'Symptoms on and off periods');
   await captureScreen(getCard(page, 'Symptoms on and off periods'), 'trends-symptom-shares');
+  await expandCard(page, 'Cycle history');
   await captureScreen(getCard(page, 'Cycle history'), 'trends-cycle-history');
+  await expandCard(page, 'Ibuprofen');
+  await expandCard(page, 'Magnesium');
   await captureScreen(page.getByRole('region').last(), 'trends-treatments');
 
   await openTab(page, 'Record');
@@ -58,6 +66,7 @@ test('trends with sparse data', async ({ page }) => {
   await signIn(page, subscriber);
   await openTrends(page);
   await captureScreen(getText(page, 'Pain on period days'), 'trends-sparse');
+  await expandCard(page, 'Ethinylestradiol');
   await captureScreen(page.getByRole('region').last(), 'trends-sparse-insights');
 });
 
@@ -85,10 +94,19 @@ test('long cycles after a lapse', async ({ page, context }) => {
   await signIn(page, subscriber);
   await openTrends(page);
   await captureScreen(getCard(page, 'Pain by cycle day'), 'trends-long-cycles');
+  await expandCard(page, 'Cycle history');
   await captureScreen(getCard(page, 'Cycle history'), 'trends-long-cycles-history');
   await context.setOffline(true);
   await openTab(page, 'Record');
   await captureScreen(getText(page, '48–62'), 'record-lapsed-offline');
+});
+
+test('trends of a diary that stopped months ago', async ({ page }) => {
+  const subscriber = await createSubscriber();
+  await saveDiary(subscriber, [...[28, 30, 29].flatMap(buildCycle), ...Array(120).fill(null)]);
+  await signIn(page, subscriber);
+  await openTrends(page);
+  await captureScreen(getText(page, 'have not been logged since'), 'trends-earlier-range');
 });
 
 test('record of a new free user', async ({ page }) => {

@@ -108,7 +108,18 @@ test('treatments', async ({ page }) => {
   await getButton(page, 'Close').click();
   await captureScreen(getButton(page, /Naproxen/), 'treatments-stopped');
   await getButton(page, /Naproxen/).click();
-  await captureScreen(getButton(page, 'Restart treatment'), 'treatment-form-stopped');
+  await captureScreen(getButton(page, 'Start again'), 'treatment-form-stopped');
+  await getButton(page, 'Start again').click();
+  await captureScreen(getText(page, 'Remind me'), 'treatment-form-restart');
+});
+
+test('day log left open overnight', async ({ page }) => {
+  await signIn(page, await createSubscriber());
+  await openTab(page, 'Calendar');
+  await getButton(page, /, today/).click();
+  await getButton(page, 'Done').waitFor();
+  await page.clock.setFixedTime(`${getRelativeDate(1)}T12:00:00Z`);
+  await captureScreen(getButton(page, 'Switch to today'), 'day-log-next-day');
 });
 
 test('locked tracking', async ({ page }) => {

@@ -38,6 +38,7 @@ export function CycleHistoryCard({ cycles }: { cycles: CycleSummary }) {
     <ChartCard
       title={TITLE}
       caption={describeLastPeriod(cycles)}
+      isCollapsible
       footnote={
         history.every(({ isInRange }) => isInRange)
           ? undefined

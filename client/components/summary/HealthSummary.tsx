@@ -8,7 +8,7 @@ import type { CalendarDate } from '@/services/api/generated';
 
 import { ExamSummary, type ExamSummaryProps } from './ExamSummary';
 import { SummaryOverview } from './SummaryOverview';
-import { DiaryReport } from './TrendsReport';
+import { TrendsReport } from './TrendsReport';
 
 const SECTION_LABELS = { overview: 'Overview', diary: 'Diary', exams: 'Exams' };
 
@@ -25,7 +25,7 @@ export function HealthSummary({
     <>
       <SegmentedControl labels={SECTION_LABELS} value={section} onChange={setSection} />
       {section === 'overview' && <SummaryOverview summary={summary} results={record.results} />}
-      {section === 'diary' && hasDiary && <DiaryReport summary={summary} />}
+      {section === 'diary' && hasDiary && <TrendsReport summary={summary} />}
       {section === 'diary' && !hasDiary && (
         <EmptyState
           illustration="trends"

@@ -11,19 +11,25 @@ import { Text } from '@/components/Text';
 import { useColors } from '@/components/useColors';
 import { RADII, SPACING } from '@/constants/theme';
 import { formatDate } from '@/lib/date/formatDate';
-import { describePainPoint, describePainSeries, formatLoggedDays } from '@/lib/summary/figureText';
+import {
+  describePainPoint,
+  describePainSeries,
+  describeTrendRange,
+  formatLoggedDays,
+} from '@/lib/summary/figureText';
 import { TREND_DAY_COUNT } from '@/lib/trends/figures';
 import type { PainPoint, Trends } from '@/lib/trends/trends';
 import type { CalendarDate } from '@/services/api/generated';
 
-const TITLE = `Pain, last ${TREND_DAY_COUNT} days`;
-
 export function PainCard({ trends }: { trends: Trends }) {
-  const { painSeries } = trends;
+  const { painSeries, isCurrent } = trends;
+  const title = isCurrent
+    ? `Pain, last ${TREND_DAY_COUNT} days`
+    : `Pain, ${describeTrendRange(trends)}`;
   if (!painSeries.hasEnoughData) {
     return (
       <EmptyChartCard
-        title={TITLE}
+        title={title}
         icon="bar-chart-2"
         message={`The chart appears once pain is logged on ${painSeries.requiredDayCount} days. A day logged as 0 counts too.`}
         progress={{ label: 'Days with pain logged', ...painSeries }}
@@ -32,7 +38,7 @@ export function PainCard({ trends }: { trends: Trends }) {
   }
   return (
     <ChartCard
-      title={TITLE}
+      title={title}
       caption={formatLoggedDays(painSeries.loggedDayCount)}
       footnote={describePainSeries(trends)}
     >

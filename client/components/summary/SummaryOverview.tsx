@@ -9,10 +9,10 @@ import { Text } from '@/components/Text';
 import type { CycleSummary } from '@/lib/cycle/summary';
 import type { ScreeningResult } from '@/lib/screening/results';
 import { describeLastPeriod, formatLengthRange, listCycleStats } from '@/lib/summary/cycleText';
-import { listTrendStats } from '@/lib/summary/figureText';
+import { describeTrendRange, listTrendStats } from '@/lib/summary/figureText';
 import type { HealthSummary } from '@/lib/summary/healthSummary';
 import { describeSchedule, describeTreatmentDates } from '@/lib/summary/treatmentText';
-import { MAX_PAIN, TREND_DAY_COUNT } from '@/lib/trends/figures';
+import { MAX_PAIN } from '@/lib/trends/figures';
 import type { Treatment } from '@/services/api/generated';
 
 import { CoreSymptomsCard } from './CoreSymptomsCard';
@@ -28,7 +28,7 @@ interface SummaryOverviewProps {
 
 export function SummaryOverview({ summary, results }: SummaryOverviewProps) {
   const { mainResult, coreSymptoms, trends, cycles, currentTreatments } = summary;
-  const hasRecentLogs = trends.loggedDayCount > 0;
+  const hasLogs = trends.loggedDayCount > 0;
   return (
     <>
       {mainResult && (
@@ -41,13 +41,13 @@ export function SummaryOverview({ summary, results }: SummaryOverviewProps) {
         </>
       )}
       <ReportSection
-        title={`Last ${TREND_DAY_COUNT} days`}
-        caption={hasRecentLogs ? `Pain from 0 to ${MAX_PAIN}` : undefined}
+        title={describeTrendRange(trends)}
+        caption={hasLogs ? `Pain from 0 to ${MAX_PAIN}` : undefined}
       >
-        {hasRecentLogs ? (
+        {hasLogs ? (
           <StatTiles stats={listTrendStats(trends)} />
         ) : (
-          <EmptyCard icon="bar-chart-2" message="Nothing logged" />
+          <EmptyCard icon="bar-chart-2" message="Pain and symptoms not logged" />
         )}
       </ReportSection>
       <CycleSection cycles={cycles} />

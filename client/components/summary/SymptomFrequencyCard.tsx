@@ -17,7 +17,7 @@ export function SymptomFrequencyCard({ trends: { symptomCounts } }: { trends: Tr
       <EmptyChartCard
         title={TITLE}
         icon="list"
-        message={`Symptoms are ranked once ${symptomCounts.requiredDayCount} days are logged.`}
+        message={`The ranking appears once pain or symptoms are logged on ${symptomCounts.requiredDayCount} days.`}
         progress={{ label: 'Days logged', ...symptomCounts }}
       />
     );

@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { type ColorToken, SPACING } from '@/constants/theme';
 import { SYMPTOM_LABELS } from '@/constants/tracking';
 import { formatCount } from '@/lib/text/formatCount';
-import { MIN_LOGGED_DAY_COUNT, TREND_DAY_COUNT } from '@/lib/trends/figures';
+import { MIN_LOGGED_DAY_COUNT } from '@/lib/trends/figures';
 import { compareSymptomShares, type SymptomComparison } from '@/lib/trends/symptomComparison';
 import type { Trends } from '@/lib/trends/trends';
 
@@ -26,7 +26,7 @@ export function SymptomShareCard({ trends }: { trends: Trends }) {
       <EmptyChartCard
         title={TITLE}
         icon="columns"
-        message={`A comparison needs ${MIN_LOGGED_DAY_COUNT} period days and ${MIN_LOGGED_DAY_COUNT} other days logged in the last ${TREND_DAY_COUNT}.`}
+        message={`A comparison needs pain or symptoms logged on ${MIN_LOGGED_DAY_COUNT} period days and ${MIN_LOGGED_DAY_COUNT} other days.`}
         progress={{
           label: smallerDayCount === periodDayCount ? 'Period days logged' : 'Other days logged',
           loggedDayCount: smallerDayCount,
@@ -43,7 +43,7 @@ export function SymptomShareCard({ trends }: { trends: Trends }) {
 
   const { bowelAndBladder, general } = compareSymptomShares(trends.symptomShares);
   return (
-    <ChartCard title={TITLE} caption={`Share of logged days, last ${TREND_DAY_COUNT} days`}>
+    <ChartCard title={TITLE} caption="Share of logged days" isCollapsible>
       <Row gap="lg" align="flex-start">
         <ColumnHeader title="Period days" dayCount={periodDayCount} color="primary" />
         <ColumnHeader title="Other days" dayCount={otherDayCount} color="chart" />

@@ -7,15 +7,15 @@ import { MonthlyUsageChart } from '@/components/charts/MonthlyUsageChart';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { RADII, SPACING } from '@/constants/theme';
-import { createStat, formatAverage } from '@/lib/summary/figureText';
+import type { Stat } from '@/lib/summary/figureText';
 import {
   COMPARISON_CAVEAT,
-  COMPARISON_LABELS,
+  listComparisonStats,
   describeSchedule,
   describeTreatmentDates,
   describeTreatmentInsight,
 } from '@/lib/summary/treatmentText';
-import type { ComparisonSide, TreatmentInsight } from '@/lib/trends/treatments';
+import type { TreatmentInsight } from '@/lib/trends/treatments';
 
 const MIN_TILE_WIDTH = 110;
 
@@ -26,6 +26,7 @@ export function TreatmentInsightCard({ insight }: { insight: TreatmentInsight })
       title={treatment.active ? treatment.name : `${treatment.name} (stopped)`}
       caption={`${describeSchedule(treatment)} · ${describeTreatmentDates(treatment)}`}
       footnote={insight.kind === 'comparison' ? COMPARISON_CAVEAT : undefined}
+      isCollapsible
     >
       <InsightContent insight={insight} />
     </ChartCard>
@@ -36,8 +37,9 @@ function InsightContent({ insight }: { insight: TreatmentInsight }) {
   if (insight.kind === 'comparison') {
     return (
       <Row wrap gap="sm" align="stretch">
-        <ComparisonTile title={COMPARISON_LABELS.before} side={insight.before} />
-        <ComparisonTile title={COMPARISON_LABELS.since} side={insight.since} />
+        {listComparisonStats(insight).map((side) => (
+          <ComparisonTile key={side.title} {...side} />
+        ))}
       </Row>
     );
   }
@@ -57,17 +59,8 @@ function InsightContent({ insight }: { insight: TreatmentInsight }) {
   return <ChartNotice icon="clock" message={describeTreatmentInsight(insight)} />;
 }
 
-function ComparisonTile({ title, side }: { title: string; side: ComparisonSide }) {
+function ComparisonTile({ title, stats }: { title: string; stats: Stat[] }) {
   const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
-  const stats = [
-    createStat('Average pain', side.averagePain, formatAverage),
-    // The sides have different numbers of logged days, so a bare count would mislead.
-    createStat(
-      'Plans missed',
-      side.missedDays,
-      (dayCount) => `${dayCount} of ${side.missedDays.loggedDayCount}`,
-    ),
-  ];
   return (
     <Card
       accessible

@@ -1,6 +1,7 @@
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
 
-import type { Diary } from '@/lib/summary/healthSummary';
+import type { Diary } from '@/lib/cycle/diary';
+import { buildDiarySummary } from '@/lib/summary/healthSummary';
 import { createDays, createPeriodDays } from '@/testing/cycleDays';
 import { createRecord } from '@/testing/fixtures/record';
 import { createTreatment } from '@/testing/fixtures/tracking';
@@ -23,7 +24,7 @@ const cycleDays = [
 ];
 
 async function renderReport(diary: Partial<Diary>) {
-  render(<TrendsReport {...createRecord(diary)} today={TODAY} />);
+  render(<TrendsReport summary={buildDiarySummary(createRecord(diary), TODAY)} />);
   await screen.findByText('Across cycles');
 }
 
@@ -123,6 +124,8 @@ describe('symptoms', () => {
   test('shares list bowel and bladder symptoms first', async () => {
     await renderReport({ cycleDays });
 
+    await pressButton(/^Symptoms on and off/);
+
     const [first, second] = getCard('Symptoms on and off periods').getAllByRole('img');
 
     expect(first).toHaveAccessibleName('Diarrhoea: 100% of period days, 0% of other days');
@@ -167,6 +170,8 @@ describe('cycles', () => {
   test('the history marks a cycle that is out of range', async () => {
     await renderReport({ cycleDays: createPeriodDays([50], '2027-03-01') });
 
+    await pressButton(/^Cycle history/);
+
     expect(screen.getByLabelText('Cycle history')).toHaveTextContent(
       /50 days, 5 bleedingLonger than 45 days/,
     );
@@ -175,12 +180,15 @@ describe('cycles', () => {
   test('ten years of history render six cycles', async () => {
     await renderReport({ cycleDays: createPeriodDays(Array(130).fill(28), '2027-03-01') });
 
+    await pressButton(/^Cycle history/);
+
     expect(screen.getAllByText('28 days')).toHaveLength(6);
   });
 
   test('the history extends by one page per press', async () => {
     await renderReport({ cycleDays: createPeriodDays(Array(130).fill(28), '2027-03-01') });
 
+    await pressButton(/^Cycle history/);
     await pressButton('Show 20 more: Cycle history');
 
     expect(screen.getAllByText('28 days')).toHaveLength(26);
@@ -203,13 +211,17 @@ describe('treatments', () => {
       ],
     });
 
+    await pressButton(/^Dienogest/);
+
     expect(screen.getByLabelText('Dienogest')).toHaveTextContent(
-      /90 days before6\.0Average pain14 logged days.*First 90 days3\.0Average pain20 logged days.*do not show that a treatment caused/,
+      /90 days before6\.0Average pain14 logged days.*First 46 days3\.0Average pain20 logged days.*do not show that a treatment caused/,
     );
   });
 
   test('a comparison with too few days says how many there are', async () => {
     await renderReport({ treatments: [treatment], cycleDays });
+
+    await pressButton(/^Dienogest/);
 
     expect(screen.getByText(/The diary has 0 before and 8 after/)).toBeVisible();
   });
@@ -217,8 +229,11 @@ describe('treatments', () => {
   test('an as-needed treatment shows the days used per month', async () => {
     await renderReport({
       treatments: [{ ...treatment, schedule: 'as_needed' }],
+      cycleDays: [{ date: '2027-02-10', pain: 2 }],
       treatmentLogs: [{ treatmentId: treatment.id, date: '2027-03-02', taken: true, dose: '' }],
     });
+
+    await pressButton(/^Dienogest/);
 
     expect(
       screen.getByRole('img', { name: 'Days used: 0 in February, 1 in March.' }),

@@ -1,9 +1,9 @@
+import { Banner } from '@/components/Banner';
 import { EmptyChartCard } from '@/components/charts/EmptyChartCard';
 import { Column } from '@/components/Layout';
 import { StatTiles } from '@/components/StatTiles';
-import { listTrendStats } from '@/lib/summary/figureText';
-import { buildDiarySummary, type Diary, type DiarySummary } from '@/lib/summary/healthSummary';
-import type { CalendarDate } from '@/services/api/generated';
+import { describeTrendRange, listTrendStats } from '@/lib/summary/figureText';
+import type { DiarySummary } from '@/lib/summary/healthSummary';
 
 import { CycleHistoryCard } from './CycleHistoryCard';
 import { ExpandableList } from './ExpandableList';
@@ -15,22 +15,19 @@ import { SymptomFrequencyCard } from './SymptomFrequencyCard';
 import { SymptomShareCard } from './SymptomShareCard';
 import { TreatmentInsightCard } from './TreatmentInsightCard';
 
-export function TrendsReport({
-  cycleDays,
-  treatments,
-  treatmentLogs,
-  today,
-}: Diary & { today: CalendarDate }) {
-  return (
-    <DiaryReport summary={buildDiarySummary({ cycleDays, treatments, treatmentLogs }, today)} />
-  );
-}
-
 /** Its wording addresses no one, because both the patient and her midwife read it. */
-export function DiaryReport({ summary }: { summary: DiarySummary }) {
+export function TrendsReport({ summary }: { summary: DiarySummary }) {
   const { trends, treatmentInsights } = summary;
   return (
     <Column gap="md">
+      {!trends.isCurrent && (
+        <Banner
+          tone="neutral"
+          icon="clock"
+          title={`${describeTrendRange(trends)}.`}
+          message="Pain and symptoms have not been logged since."
+        />
+      )}
       <StatTiles stats={listTrendStats(trends)} />
       <PainCard trends={trends} />
       <SymptomFrequencyCard trends={trends} />
@@ -40,7 +37,6 @@ export function DiaryReport({ summary }: { summary: DiarySummary }) {
       </ReportSection>
       {treatmentInsights.length > 0 && (
         <ReportSection title="Around treatments">
-          {' '}
           <ExpandableList
             name="Around treatments"
             items={treatmentInsights}
@@ -68,7 +64,7 @@ function CycleInsights({ summary: { cycles, heatMap, trends } }: { summary: Diar
   return (
     <>
       <HeatMapCard heatMap={heatMap} />
-      {trends.periodDayCount > 0 && <SymptomShareCard trends={trends} />}
+      {trends.hasPeriod && <SymptomShareCard trends={trends} />}
       <CycleHistoryCard cycles={cycles} />
     </>
   );

@@ -18,7 +18,11 @@ test('has no figures without a completed cycle', () => {
 });
 
 test('excludes an out-of-range cycle from the typical length', () => {
-  expect(summarizeLengths([28, 30, 117, 29]).typical).toEqual({ cycleLength: 29, cycleCount: 3 });
+  expect(summarizeLengths([28, 30, 117, 29]).typical).toEqual({
+    cycleLength: 29,
+    cycleCount: 3,
+    skippedCount: 1,
+  });
 });
 
 test('includes an out-of-range cycle in the range', () => {

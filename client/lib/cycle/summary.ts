@@ -11,8 +11,11 @@ import {
 import type { Period } from './periods';
 
 export interface CycleSummary {
-  /** The length that the prediction uses; null when the cycles do not support one. */
-  typical: { cycleLength: number; cycleCount: number } | null;
+  /**
+   * The length that the prediction uses, with the out-of-range cycles that it skips. Null when the
+   * cycles do not support one, or when half of the last six are out of range.
+   */
+  typical: { cycleLength: number; cycleCount: number; skippedCount: number } | null;
   /** The last six cycles, out-of-range ones included; null without a completed cycle. */
   recent: { shortest: number; longest: number; periodLength: number; cycleCount: number } | null;
   cycleCount: number;
@@ -21,18 +24,24 @@ export interface CycleSummary {
   history: Cycle[];
 }
 
+function summarizeTypicalCycles(cycles: readonly Cycle[]): CycleSummary['typical'] {
+  const typicalCycles = selectTypicalCycles(cycles);
+  const [firstCycle] = typicalCycles;
+  const recentCycles = cycles.slice(-RECENT_CYCLE_COUNT);
+  const outOfRangeCount = recentCycles.filter(({ isInRange }) => !isInRange).length;
+  if (!firstCycle || outOfRangeCount >= recentCycles.length / 2) return null;
+  return {
+    cycleLength: calculateMeanDays(typicalCycles, 'length'),
+    cycleCount: typicalCycles.length,
+    skippedCount: cycles.length - cycles.indexOf(firstCycle) - typicalCycles.length,
+  };
+}
+
 export function summarizeCycles(periods: readonly Period[]): CycleSummary {
   const cycles = findCycles(periods);
-  const typicalCycles = selectTypicalCycles(cycles);
   const recentCycles = cycles.slice(-RECENT_CYCLE_COUNT);
   return {
-    typical:
-      typicalCycles.length === 0
-        ? null
-        : {
-            cycleLength: calculateMeanDays(typicalCycles, 'length'),
-            cycleCount: typicalCycles.length,
-          },
+    typical: summarizeTypicalCycles(cycles),
     recent:
       recentCycles.length === 0
         ? null

@@ -56,6 +56,44 @@ test('an average states the logged days it rests on', () => {
   expect(firstPage).toContain('8.0 Pain on period days 4 logged days');
 });
 
+test('page 1 keeps the figures of a diary that stopped months ago', () => {
+  const { firstPage } = buildWithRecord({ cycleDays: createDays('2026-08-01', 5, { pain: 6 }) });
+
+  expect(firstPage).toMatch(/90 days to Aug 5, 2026.*6\.0 Average pain/);
+});
+
+test('page 1 lists a warning sign that was logged once', () => {
+  const { firstPage } = buildWithRecord({
+    cycleDays: [
+      ...createDays('2027-01-01', 5, { symptoms: ['cramps', 'fatigue', 'bloating', 'nausea'] }),
+      { date: '2027-01-10', symptoms: ['blood_in_stool'] },
+    ],
+  });
+
+  expect(firstPage).toContain('Blood in stool 1 day');
+});
+
+test('page 1 counts the days of heavy flow', () => {
+  const { firstPage } = buildWithRecord({
+    cycleDays: [
+      ...createDays('2027-01-01', 2, { flow: 'heavy' }),
+      ...createDays('2027-01-03', 3, { flow: 'light' }),
+    ],
+  });
+
+  expect(firstPage).toContain('Any flow 5 days · Heavy flow 2 days');
+});
+
+test('an excluded note changes nothing in the document', () => {
+  const buildText = (cycleDays) =>
+    buildPageTexts({
+      record: { ...EMPTY_RECORD, cycleDays },
+      includedSections: { dayNotes: false },
+    }).allPages;
+
+  expect(buildText([{ date: '2027-01-10', note: 'Private' }])).toBe(buildText([]));
+});
+
 test('page 1 counts the current treatments that it omits', () => {
   expect(buildWithRecord(TEN_YEAR_RECORD).firstPage).toMatch(/\d more under Treatment history/);
 });

@@ -47,7 +47,8 @@ function renderCell({ pain, isPeriod }: PainPoint, dayIndex: number, columnWidth
 }
 
 function renderRow(row: HeatMapRow, rowIndex: number, columnWidth: number): Markup {
-  const lengthText = row.cycleLength === null ? 'In progress' : formatCount(row.cycleLength, 'day');
+  const lengthText =
+    row.cycleLength === null ? 'Latest period' : formatCount(row.cycleLength, 'day');
   return html`<g transform="translate(0 ${rowIndex * ROW_HEIGHT})">
     <text x="${-LABEL_WIDTH}" y="8" style="fill: ${text}" font-weight="700">
       ${formatDate(row.startDate, 'short')}

@@ -1,3 +1,4 @@
+import { compareByDate } from '@/lib/cycle/periods';
 import { formatDate } from '@/lib/date/formatDate';
 
 import { renderSection, renderTable, renderTypedText } from './elements';
@@ -25,7 +26,8 @@ export function renderQuestions(text: string): Markup {
 export function renderDayNotes({ record: { cycleDays } }: PdfContext): Content {
   const rows = cycleDays
     .flatMap(({ date, note }) => (note ? { date, note } : []))
-    .sort((first, second) => Date.parse(second.date) - Date.parse(first.date))
+    .sort(compareByDate)
+    .reverse()
     .map(({ date, note }) => [formatDate(date, 'short'), renderTypedText(note)]);
   if (rows.length === 0) return null;
   return renderSection(

@@ -1,7 +1,9 @@
+import type { Trends } from '@/lib/trends/trends';
 import { PAIN_LOCATION_LABELS, SYMPTOM_LABELS } from '@/constants/tracking';
 import { formatDate } from '@/lib/date/formatDate';
 import {
   describePainSeries,
+  describeTrendRange,
   formatLoggedDays,
   listTrendStats,
   NO_VALUE,
@@ -9,7 +11,7 @@ import {
 import { formatCount } from '@/lib/text/formatCount';
 import { TREND_DAY_COUNT } from '@/lib/trends/figures';
 import { compareSymptomShares } from '@/lib/trends/symptomComparison';
-import type { SymptomShare } from '@/lib/trends/symptoms';
+import type { SymptomCount, SymptomShare } from '@/lib/trends/symptoms';
 
 import {
   joinParts,
@@ -24,22 +26,44 @@ import { type Content, html, type Markup } from './html';
 import { renderPainChart } from './painChart';
 import type { PdfContext } from './types';
 
-const MAX_FREQUENT_ITEM_COUNT = 4;
+const MAX_ITEMS_PER_LINE = 4;
 
-function renderMostFrequent(title: string, counts: [label: string, dayCount: number][]): Content {
-  if (counts.length === 0) return null;
+type LabelledCount = [label: string, dayCount: number];
+
+function toLabelledCount({ symptom, dayCount }: SymptomCount): LabelledCount {
+  return [SYMPTOM_LABELS[symptom], dayCount];
+}
+
+function renderDayCounts(title: string, counts: LabelledCount[]): Content {
   const items = counts
-    .slice(0, MAX_FREQUENT_ITEM_COUNT)
+    .filter(([, dayCount]) => dayCount > 0)
+    .slice(0, MAX_ITEMS_PER_LINE)
     .map(([label, dayCount]) => `${label} ${formatCount(dayCount, 'day')}`);
-  return html`<p><b>${title}</b> ${joinParts(items)}</p>`;
+  return items.length > 0 && html`<p><b>${title}</b> ${joinParts(items)}</p>`;
+}
+
+/** Blood in stool or urine is a warning sign, so it is on page 1 however rarely it was logged. */
+function renderBleeding({
+  bleedingDayCount,
+  heavyFlowDayCount,
+  warningSignCounts,
+}: Trends): Content {
+  return renderDayCounts('Bleeding:', [
+    ['Any flow', bleedingDayCount],
+    ['Heavy flow', heavyFlowDayCount],
+    ...warningSignCounts.map(toLabelledCount),
+  ]);
 }
 
 export function renderPainOverview({ summary: { trends } }: PdfContext): Markup {
   const { startDate, endDate, loggedDayCount, painSeries, symptomCounts } = trends;
-  const title = `Pain and symptoms, last ${TREND_DAY_COUNT} days`;
+  const title = joinParts(['Pain and symptoms', describeTrendRange(trends)]);
   const dateRange = `${formatDate(startDate, 'short')} to ${formatDate(endDate, 'short')}`;
   if (loggedDayCount === 0) {
-    return renderSection(title, dateRange, renderCaption('No days logged.'));
+    return renderSection(title, dateRange, [
+      renderCaption('Pain and symptoms were not logged.'),
+      renderBleeding(trends),
+    ]);
   }
   return renderSection(title, dateRange, [
     renderStats([
@@ -49,17 +73,15 @@ export function renderPainOverview({ summary: { trends } }: PdfContext): Markup 
     painSeries.hasEnoughData && renderPainChart(painSeries.value),
     html`<p class="spaced">${describePainSeries(trends)}</p>`,
     symptomCounts.hasEnoughData &&
-      renderMostFrequent(
-        'Most logged:',
-        symptomCounts.value.map(({ symptom, dayCount }) => [SYMPTOM_LABELS[symptom], dayCount]),
-      ),
-    renderMostFrequent(
+      renderDayCounts('Most logged:', symptomCounts.value.map(toLabelledCount)),
+    renderDayCounts(
       'Pain sites:',
       trends.painLocationCounts.map((count) => [
         PAIN_LOCATION_LABELS[count.location],
         count.dayCount,
       ]),
     ),
+    renderBleeding(trends),
   ]);
 }
 
@@ -74,7 +96,7 @@ function renderShare(share: SymptomShare['periodDays']): Content {
 
 export function renderSymptomShares({ summary: { trends } }: PdfContext): Content {
   if (!trends.symptomCounts.hasEnoughData || trends.symptomShares.length === 0) return null;
-  const hasPeriodDays = trends.periodDayCount > 0;
+  const hasPeriodDays = trends.hasPeriod;
   const headings = hasPeriodDays ? ['Logged period days', 'Other logged days'] : ['Logged days'];
   const columns = [
     { heading: 'Symptom', widthPercent: 26 },
@@ -93,7 +115,7 @@ export function renderSymptomShares({ summary: { trends } }: PdfContext): Conten
   ]);
   return renderUnbroken(
     renderSection(
-      `Symptoms, last ${TREND_DAY_COUNT} days`,
+      joinParts(['Symptoms', describeTrendRange(trends)]),
       formatLoggedDays(trends.loggedDayCount),
       [
         renderTable(columns, rows),

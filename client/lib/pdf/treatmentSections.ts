@@ -1,20 +1,17 @@
-import { createStat, formatAverage } from '@/lib/summary/figureText';
 import {
   COMPARISON_CAVEAT,
-  COMPARISON_LABELS,
+  listComparisonStats,
   describeSchedule,
   describeTreatmentDates,
   describeTreatmentInsight,
 } from '@/lib/summary/treatmentText';
-import type { ComparisonSide, TreatmentInsight } from '@/lib/trends/treatments';
+import type { TreatmentInsight } from '@/lib/trends/treatments';
 
 import { joinParts, renderCaption, renderSection, renderTable, renderTitledText } from './elements';
 import { type Content, html, type Markup } from './html';
 import type { PdfContext } from './types';
 
 const MAX_OVERVIEW_TREATMENT_COUNT = 5;
-const PAIN_HEADING = 'Average pain';
-const MISSED_HEADING = 'Days of plans missed';
 
 export function renderCurrentTreatments({ summary: { currentTreatments } }: PdfContext): Markup {
   const rows = currentTreatments
@@ -34,21 +31,17 @@ export function renderCurrentTreatments({ summary: { currentTreatments } }: PdfC
   );
 }
 
-function listComparisonCells({ averagePain, missedDays }: ComparisonSide): Markup[] {
-  return [
-    createStat(PAIN_HEADING, averagePain, formatAverage),
-    createStat(MISSED_HEADING, missedDays),
-  ].map(({ value, caption }) => html`<b>${value}</b> <span class="muted">(${caption})</span>`);
-}
-
 function renderInsight(insight: TreatmentInsight): Content {
   if (insight.kind !== 'comparison') return describeTreatmentInsight(insight);
   return renderTable(
-    [{ widthPercent: 26 }, { heading: PAIN_HEADING }, { heading: MISSED_HEADING }],
-    [
-      [COMPARISON_LABELS.before, ...listComparisonCells(insight.before)],
-      [COMPARISON_LABELS.since, ...listComparisonCells(insight.since)],
-    ],
+    [{ widthPercent: 24 }, { heading: 'Average pain' }, { heading: 'Plans missed' }],
+    listComparisonStats(insight).map(({ title, stats }) => [
+      title,
+      ...stats.map(
+        ({ value, caption }) =>
+          html`<b>${value}</b> <span class="caption">(${caption.toLowerCase()})</span>`,
+      ),
+    ]),
   );
 }
 

@@ -25,7 +25,9 @@ export function listCycleStats({ typical, recent, cycleCount, history }: CycleSu
     {
       label: 'Days per cycle',
       value: typical ? String(typical.cycleLength) : range,
-      caption: getCaption((typical ?? recent)?.cycleCount),
+      caption: typical?.skippedCount
+        ? `From ${typical.cycleCount} of ${typical.cycleCount + typical.skippedCount} cycles`
+        : getCaption((typical ?? recent)?.cycleCount),
     },
     {
       label: 'Days per period',

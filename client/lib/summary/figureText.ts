@@ -1,6 +1,6 @@
 import { formatDate } from '@/lib/date/formatDate';
 import { formatCount } from '@/lib/text/formatCount';
-import { type Figure, MAX_PAIN, MIN_SEVERE_PAIN } from '@/lib/trends/figures';
+import { type Figure, MAX_PAIN, MIN_SEVERE_PAIN, TREND_DAY_COUNT } from '@/lib/trends/figures';
 import type { PainPoint, Trends } from '@/lib/trends/trends';
 
 /** Shown in place of a figure that the data does not support. */
@@ -40,19 +40,32 @@ export function createStat(
   return { label, value: NO_VALUE, caption };
 }
 
+/** "Last 90 days", or "90 days to 20 Jan 2027" when logging stopped earlier. */
+export function describeTrendRange({ isCurrent, endDate }: Trends): string {
+  return isCurrent
+    ? `Last ${TREND_DAY_COUNT} days`
+    : `${TREND_DAY_COUNT} days to ${formatDate(endDate, 'short')}`;
+}
+
+/** `activityImpact` is often skipped, so the caption relates its days to all logged days. */
+function createMissedDaysStat({ missedDays, loggedDayCount }: Trends): Stat {
+  const stat = createStat('Days of plans missed', missedDays);
+  if (!missedDays.hasEnoughData || missedDays.loggedDayCount === loggedDayCount) return stat;
+  return { ...stat, caption: `Answered on ${missedDays.loggedDayCount} of ${loggedDayCount} days` };
+}
+
 /** The three headline figures. Without a period in range, every day is an "other" day. */
 export function listTrendStats(trends: Trends): Stat[] {
-  const painStats =
-    trends.periodDayCount > 0
-      ? [
-          createStat('Pain on period days', trends.periodPain, formatAverage),
-          createStat('Pain on other days', trends.otherPain, formatAverage),
-        ]
-      : [
-          createStat('Average pain', trends.otherPain, formatAverage),
-          createStat(`Days with pain ${MIN_SEVERE_PAIN}–${MAX_PAIN}`, trends.severeDays),
-        ];
-  return [...painStats, createStat('Days of plans missed', trends.missedDays)];
+  const painStats = trends.hasPeriod
+    ? [
+        createStat('Pain on period days', trends.periodPain, formatAverage),
+        createStat('Pain on other days', trends.otherPain, formatAverage),
+      ]
+    : [
+        createStat('Average pain', trends.otherPain, formatAverage),
+        createStat(`Days with pain ${MIN_SEVERE_PAIN}–${MAX_PAIN}`, trends.severeDays),
+      ];
+  return [...painStats, createMissedDaysStat(trends)];
 }
 
 /** The text alternative of the pain chart; empty when there is no chart. */

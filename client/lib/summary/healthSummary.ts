@@ -1,3 +1,4 @@
+import type { Diary } from '@/lib/cycle/diary';
 import { findPeriods } from '@/lib/cycle/periods';
 import { type CycleSummary, summarizeCycles } from '@/lib/cycle/summary';
 import { findMainResult, type ScreeningResult } from '@/lib/screening/results';
@@ -9,17 +10,9 @@ import type {
   AnswerDetail,
   Appointment,
   CalendarDate,
-  CycleDay,
   Exam,
   Treatment,
-  TreatmentLog,
 } from '@/services/api/generated';
-
-export interface Diary {
-  cycleDays: readonly CycleDay[];
-  treatments: readonly Treatment[];
-  treatmentLogs: readonly TreatmentLog[];
-}
 
 export interface HealthRecord extends Diary {
   /** Newest first. */
@@ -45,10 +38,8 @@ export interface HealthSummary extends DiarySummary {
   coreSymptoms: AnswerDetail[];
 }
 
-export function buildDiarySummary(
-  { cycleDays, treatments, treatmentLogs }: Diary,
-  today: CalendarDate,
-): DiarySummary {
+export function buildDiarySummary(diary: Diary, today: CalendarDate): DiarySummary {
+  const { cycleDays, treatments } = diary;
   const sortedTreatments = [...treatments].sort(
     (first, second) =>
       Number(second.active) - Number(first.active) ||
@@ -60,7 +51,7 @@ export function buildDiarySummary(
     heatMap: buildPainHeatMap(cycleDays, today),
     currentTreatments: sortedTreatments.filter(({ active }) => active),
     treatmentInsights: sortedTreatments.map((treatment) =>
-      calculateTreatmentInsight(treatment, cycleDays, treatmentLogs, today),
+      calculateTreatmentInsight(treatment, diary, today),
     ),
   };
 }

@@ -1,18 +1,13 @@
 import { TREATMENT_SCHEDULE_LABELS } from '@/constants/tracking';
 import { formatDate } from '@/lib/date/formatDate';
 import { formatWeekday } from '@/lib/date/weekday';
-import { formatCount } from '@/lib/text/formatCount';
+
 import { getDoseWeekday } from '@/lib/treatment/schedule';
-import { TREND_DAY_COUNT } from '@/lib/trends/figures';
+
 import type { ComparisonSide, TreatmentInsight } from '@/lib/trends/treatments';
 import type { Treatment } from '@/services/api/generated';
 
-import { formatAverage } from './figureText';
-
-export const COMPARISON_LABELS = {
-  before: `${TREND_DAY_COUNT} days before`,
-  since: `First ${TREND_DAY_COUNT} days`,
-};
+import { createStat, formatAverage, type Stat } from './figureText';
 
 export const COMPARISON_CAVEAT =
   'These figures describe what was logged. They do not show that a treatment caused a change.';
@@ -33,26 +28,46 @@ export function describeTreatmentDates({ startDate, endDate }: Treatment): strin
   return endDate ? `${startText} to ${formatDate(endDate, 'short')}` : `Since ${startText}`;
 }
 
-function describeSide({ averagePain, missedDays }: ComparisonSide): string {
-  const painText = averagePain.hasEnoughData
-    ? `average pain ${formatAverage(averagePain.value)} from ${formatCount(averagePain.loggedDayCount, 'logged day')}`
-    : 'too few pain logs for an average';
-  return missedDays.hasEnoughData
-    ? `${painText}, plans missed on ${missedDays.value} of ${formatCount(missedDays.loggedDayCount, 'logged day')}`
-    : painText;
+/** The sides have different numbers of answered days, so a bare count would mislead. */
+function createMissedShareStat({ missedDays }: ComparisonSide): Stat {
+  const stat = createStat(
+    'Plans missed',
+    missedDays,
+    (dayCount) => `${dayCount} of ${missedDays.loggedDayCount}`,
+  );
+  return missedDays.hasEnoughData ? { ...stat, caption: 'Days answered' } : stat;
 }
 
-export function describeTreatmentInsight(insight: TreatmentInsight): string {
+/** The side before the start, then the side since. */
+export function listComparisonStats({
+  before,
+  since,
+}: Record<'before' | 'since', ComparisonSide>): { title: string; stats: Stat[] }[] {
+  const listStats = (side: ComparisonSide) => [
+    createStat('Average pain', side.averagePain, formatAverage),
+    createMissedShareStat(side),
+  ];
+  return [
+    { title: `${before.dayCount} days before`, stats: listStats(before) },
+    { title: `First ${since.dayCount} days`, stats: listStats(since) },
+  ];
+}
+
+export function describeTreatmentInsight(
+  insight: Exclude<TreatmentInsight, { kind: 'comparison' }>,
+): string {
   switch (insight.kind) {
-    case 'comparison':
-      return `${COMPARISON_LABELS.before}: ${describeSide(insight.before)}. ${COMPARISON_LABELS.since}: ${describeSide(insight.since)}.`;
-    case 'insufficient_data':
-      return `A comparison needs ${insight.requiredDayCount} logged days on each side of the start. The diary has ${insight.beforeDayCount} before and ${insight.sinceDayCount} after.`;
+    case 'insufficient_data': {
+      const beforeText = insight.followsEarlierCourse ? 'in the break before it' : 'before';
+      return `A comparison needs ${insight.requiredDayCount} logged days on each side of the start. The diary has ${insight.beforeDayCount} ${beforeText} and ${insight.sinceDayCount} after.`;
+    }
     case 'usage': {
       const monthTexts = insight.months.map(
         ({ monthStartDate, dayCount }) => `${dayCount} in ${formatDate(monthStartDate, 'month')}`,
       );
-      return monthTexts.length > 0 ? `Days used: ${monthTexts.join(', ')}.` : 'No doses logged.';
+      return monthTexts.length > 0
+        ? `Days used: ${monthTexts.join(', ')}.`
+        : 'No recent doses logged.';
     }
   }
 }

@@ -27,3 +27,11 @@ test('a taken dose keeps its text after the treatment is edited', () => {
 
   expect(actual).toMatchObject([{ dose: '2 mg' }]);
 });
+
+test('a restarted treatment is listed once on a day of its earlier course', () => {
+  const nextCourse = createTreatment({ id: 'treatment-2', startDate: '2027-03-01' });
+
+  const actual = listDayDoses([stoppedTreatment, nextCourse], [], '2027-01-15');
+
+  expect(actual).toMatchObject([{ treatment: stoppedTreatment }]);
+});

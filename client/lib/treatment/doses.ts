@@ -1,3 +1,4 @@
+import { isRunningOn, listOtherCourses } from './courses';
 import type { CalendarDate, Treatment, TreatmentLog } from '@/services/api/generated';
 
 export interface DayDose {
@@ -11,7 +12,10 @@ export function compareByName(first: Treatment, second: Treatment): number {
   return first.name.localeCompare(second.name);
 }
 
-/** By name: every active treatment, and the stopped ones that ran or were taken on `date`. */
+/**
+ * By name: the treatments that ran or were taken on `date`. An active one is also offered before
+ * its start date, unless an earlier course of it ran then.
+ */
 export function listDayDoses(
   treatments: readonly Treatment[],
   treatmentLogs: readonly TreatmentLog[],
@@ -19,10 +23,13 @@ export function listDayDoses(
 ): DayDose[] {
   const takenLogs = treatmentLogs.filter((log) => log.date === date && log.taken);
   return [...treatments].sort(compareByName).flatMap((treatment) => {
-    const { id, active, startDate, endDate, dose } = treatment;
+    const { id, active, dose } = treatment;
     const log = takenLogs.find(({ treatmentId }) => treatmentId === id);
-    const wasRunning = startDate <= date && date <= (endDate ?? startDate);
-    if (!log && !active && !wasRunning) return [];
+    const hasOtherCourse = listOtherCourses(treatment, treatments).some((course) =>
+      isRunningOn(course, date),
+    );
+    const isOffered = isRunningOn(treatment, date) || (active && !hasOtherCourse);
+    if (!log && !isOffered) return [];
     return { treatment, dose: log?.dose ?? dose, isTaken: log !== undefined };
   });
 }

@@ -9,6 +9,8 @@ export interface TreatmentForm {
   schedule: TreatmentSchedule;
   weekday: Weekday;
   startDate: CalendarDate;
+  /** Null until the treatment is stopped. */
+  endDate: CalendarDate | null;
   reminderTime: string | null;
 }
 
@@ -25,6 +27,7 @@ export function toTreatmentForm(
     schedule: treatment?.schedule ?? 'daily',
     weekday: treatment ? getDoseWeekday(treatment) : getWeekday(today),
     startDate: treatment?.startDate ?? today,
+    endDate: treatment?.endDate ?? null,
     reminderTime: treatment?.reminderTime ?? null,
   };
 }

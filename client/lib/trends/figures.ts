@@ -1,4 +1,4 @@
-import { isLoggedDay } from '@/lib/cycle/loggedDay';
+import { isLoggedValue } from '@/lib/cycle/loggedDay';
 import { calculateMean } from '@/lib/math/calculateMean';
 import type { CalendarDate, CycleDay } from '@/services/api/generated';
 
@@ -23,14 +23,24 @@ export function createFigure<Value>(
     : { hasEnoughData: false, loggedDayCount, requiredDayCount };
 }
 
-/** Both bounds are inclusive. */
+/** False for a day with only a flow or a note, which is no evidence of a symptom-free day. */
+export function hasSymptomLog({
+  pain,
+  symptoms,
+  painLocations,
+  activityImpact,
+}: CycleDay): boolean {
+  return [pain, symptoms, painLocations, activityImpact].some(isLoggedValue);
+}
+
+/** The days that figures rest on. Both bounds are inclusive. */
 export function selectLoggedDays(
   cycleDays: readonly CycleDay[],
   startDate: CalendarDate,
   endDate: CalendarDate,
 ): CycleDay[] {
   return cycleDays.filter(
-    (day) => day.date >= startDate && day.date <= endDate && isLoggedDay(day),
+    (day) => day.date >= startDate && day.date <= endDate && hasSymptomLog(day),
   );
 }
 

@@ -10,6 +10,8 @@ import {
   TREND_DAY_COUNT,
 } from './figures';
 
+const WARNING_SIGNS: readonly Symptom[] = ['blood_in_stool', 'blood_in_urine'];
+
 export interface SymptomCount {
   symptom: Symptom;
   dayCount: number;
@@ -41,6 +43,10 @@ export function countSymptoms(cycleDays: readonly CycleDay[]): SymptomCount[] {
   return SYMPTOMS.map((symptom) => ({ symptom, dayCount: countSymptomDays(cycleDays, symptom) }))
     .filter(({ dayCount }) => dayCount > 0)
     .sort((first, second) => second.dayCount - first.dayCount);
+}
+
+export function countWarningSigns(cycleDays: readonly CycleDay[]): SymptomCount[] {
+  return countSymptoms(cycleDays).filter(({ symptom }) => WARNING_SIGNS.includes(symptom));
 }
 
 /** The locations that occur, most frequent first, ties in display order. */

@@ -100,3 +100,19 @@ test('lists the most used symptoms before the others', () => {
     'spotting',
   ]);
 });
+
+test.each([{ flow: 'medium' }, { note: 'Private' }])(
+  'a day with only %j does not dilute a symptom share',
+  (fields) => {
+    const actual = calculateTrends([...cycleDays, ...createDays('2027-02-01', 5, fields)], TODAY);
+
+    expect(actual.symptomShares).toEqual(trends.symptomShares);
+  },
+);
+
+test.each([
+  ['2027-04-12', '2027-04-12'],
+  ['2027-04-13', '2027-03-13'],
+])('on %s, trends last logged on March 13 end on %s', (today, expected) => {
+  expect(calculateTrends(cycleDays, today).endDate).toBe(expected);
+});

@@ -30,14 +30,13 @@ export function RecordSections({ record }: { record: HealthRecord }) {
           subtitle="What your midwife will see"
           onPress={() => navigation.navigate('HealthSummary')}
         />
-        {cycles.cycleCount === 0 && (
-          <ListRow
-            icon="refresh-cw"
-            title="Cycles"
-            subtitle={describeLastPeriod(cycles)}
-            onPress={() => openCalendar('month')}
-          />
-        )}
+
+        <ListRow
+          icon="refresh-cw"
+          title="Cycles"
+          subtitle={describeLastPeriod(cycles)}
+          onPress={() => openCalendar('month')}
+        />
         <ListRow
           icon="calendar"
           title="Appointments"

@@ -128,6 +128,16 @@ describe('editing period days', () => {
     await expectUploads(server, '/cycle-days', [expected]);
   });
 
+  test('a second tap restores the flow that the first one cleared', async () => {
+    await renderCalendar({ cycleDays: [{ date: '2027-03-05', flow: 'heavy' }] });
+    await pressButton('Edit period days');
+
+    await pressControl('checkbox', /March 5, flow heavy/);
+    await pressControl('checkbox', /March 5$/);
+
+    expect(await screen.findByRole('checkbox', { name: /March 5, flow heavy/ })).toBeChecked();
+  });
+
   test('offline changes are counted', async () => {
     await renderCalendar();
     await pressButton('Edit period days');

@@ -45,6 +45,7 @@ export function DayLogFields({
         title="Symptoms"
         pluralNoun="symptoms"
         options={symptomOrder}
+        collapsedCount={5}
         labels={SYMPTOM_LABELS}
         values={day.symptoms ?? []}
         onChange={(symptoms) => onChange({ symptoms })}
@@ -73,6 +74,7 @@ export function DayLogFields({
         title="Where does it hurt?"
         pluralNoun="places"
         options={PAIN_LOCATIONS}
+
         labels={PAIN_LOCATION_LABELS}
         values={day.painLocations ?? []}
         onChange={(painLocations) => onChange({ painLocations })}

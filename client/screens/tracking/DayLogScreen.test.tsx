@@ -97,6 +97,16 @@ test.each([
   expect(screen.queryAllByRole('button', { name: 'See when to get help' })).toHaveLength(expected);
 });
 
+test('a log left open overnight offers the new day', async () => {
+  await renderDayLog();
+  await screen.findByRole('heading', { name: 'Thursday, March 18' });
+  await setDeviceTime('2027-03-19T12:00:00Z');
+
+  await pressButton('Switch to today');
+
+  expect(screen.getByRole('heading', { name: 'Friday, March 19' })).toBeVisible();
+});
+
 describe('note', () => {
   test('it is on disk before the sheet closes', async () => {
     const { services, relaunchApp } = await renderDayLog();

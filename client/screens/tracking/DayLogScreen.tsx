@@ -1,3 +1,4 @@
+import { NewDayBanner } from './NewDayBanner';
 import { useState } from 'react';
 
 import { ErrorBanner } from '@/components/Banner';
@@ -27,7 +28,7 @@ import { Sheet } from './Sheet';
 
 export function DayLogScreen({ route }: ScreenProps<'DayLog'>) {
   const { date } = route.params;
-  // A tapped reminder can change `date` while the sheet is open.
+  // A tapped reminder or NewDayBanner can change `date` while the sheet is open.
   return (
     <Sheet>
       <DayLog key={date} date={date} />
@@ -88,6 +89,7 @@ function DayLog({ date }: { date: CalendarDate }) {
       header={
         <>
           <DayLogHeader date={date} cycleDayNumber={cycleDayNumber} isSaved={isSaved} />
+          <NewDayBanner date={date} />
           <ErrorBanner error={error ?? noteMutation.error} />
         </>
       }

@@ -8,6 +8,10 @@ import type { CycleStatus } from '@/lib/cycle/status';
 import { formatDate } from '@/lib/date/formatDate';
 import { formatCount } from '@/lib/text/formatCount';
 
+const NO_PERIOD_TEXTS = {
+  title: 'Log more periods',
+  subtitle: 'If you have periods, mark your last three to get a prediction.',
+};
 const TOO_FEW_CYCLES_TEXTS = {
   title: 'Log more periods',
   subtitle: 'Mark your last three to see when the next is likely.',
@@ -15,7 +19,7 @@ const TOO_FEW_CYCLES_TEXTS = {
 
 const OUT_OF_RANGE_TEXTS = {
   title: 'Log more periods',
-  subtitle: `A prediction needs two recent cycles of ${MIN_CYCLE_LENGTH} to ${MAX_CYCLE_LENGTH} days, and yours have been outside that range.`,
+  subtitle: `Cycles outside ${MIN_CYCLE_LENGTH} to ${MAX_CYCLE_LENGTH} days give no prediction, but each one is in your record.`,
 };
 
 interface ForecastCardProps {
@@ -48,7 +52,7 @@ export function ForecastCard({ status, onEditPeriod }: ForecastCardProps) {
 }
 
 function describeForecast(status: CycleStatus): { title: string; subtitle: string } {
-  if (status.kind === 'no_data') return TOO_FEW_CYCLES_TEXTS;
+  if (status.kind === 'no_data') return NO_PERIOD_TEXTS;
   if (status.kind === 'no_recent_period') {
     return {
       title: 'No recent period',

@@ -1,20 +1,21 @@
+import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { playSelectionHaptic } from '@/components/haptics';
 import { useToday } from '@/hooks/useClock';
 import { useSaveDay } from '@/hooks/useDayLog';
-import type { TrackingData } from '@/hooks/useTracking';
+import type { Diary } from '@/lib/cycle/diary';
 import { findPeriods, getCycleDayNumber, isBleedingDay } from '@/lib/cycle/periods';
 import { getCycleStatus } from '@/lib/cycle/status';
 import { listDayDoses } from '@/lib/treatment/doses';
-import type { CycleDay } from '@/services/api/generated';
+import type { CalendarDate, CycleDay } from '@/services/api/generated';
 
 import { ForecastCard } from './ForecastCard';
 import { MonthCard } from './MonthCard';
 import { TodaySummaryCard } from './TodaySummaryCard';
 
-interface MonthSectionProps extends TrackingData {
+interface MonthSectionProps extends Diary {
   isEditingPeriod: boolean;
   onEditPeriod: () => void;
 }
@@ -29,6 +30,8 @@ export function MonthSection({
   const navigation = useNavigation();
   const today = useToday();
   const { saveDay, error } = useSaveDay();
+  // A second tap restores the logged flow instead of replacing it with medium.
+  const [clearedFlows, setClearedFlows] = useState<Record<CalendarDate, CycleDay['flow']>>({});
   const periods = findPeriods(cycleDays);
   const status = getCycleStatus(periods, today);
   const forecast = 'forecast' in status ? status.forecast : undefined;
@@ -37,7 +40,13 @@ export function MonthSection({
 
   function togglePeriodDay(day: CycleDay): void {
     playSelectionHaptic();
-    saveDay({ date: day.date, fields: { flow: isBleedingDay(day) ? null : 'medium' } });
+    const { date } = day;
+    if (isBleedingDay(day)) {
+      setClearedFlows({ ...clearedFlows, [date]: day.flow });
+      saveDay({ date, fields: { flow: null } });
+    } else {
+      saveDay({ date, fields: { flow: clearedFlows[date] ?? 'medium' } });
+    }
   }
 
   return (
@@ -47,7 +56,7 @@ export function MonthSection({
           tone="neutral"
           icon="droplet"
           title="Tap the days of your period."
-          message="Each is saved as medium flow. Tap again to undo."
+          message="A new one is saved as medium flow. Tap again to undo."
         />
       )}
       <ErrorBanner error={error} />

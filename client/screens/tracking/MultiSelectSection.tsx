@@ -6,14 +6,13 @@ import { TextLink } from '@/components/TextLink';
 
 import { LogSection } from './LogSection';
 
-/** How many options show before "More"; selected ones always do. */
-const COLLAPSED_OPTION_COUNT = 5;
-
 interface MultiSelectSectionProps<Value extends string> {
   title: string;
   /** Completes the accessibility labels of "More" and "Clear". */
   pluralNoun: string;
   options: readonly Value[];
+  /** How many options show before "More"; selected ones always do. */
+  collapsedCount?: number;
   labels: Record<Value, string>;
   values: Value[];
   onChange: (values: Value[]) => void;
@@ -23,6 +22,7 @@ export function MultiSelectSection<Value extends string>({
   title,
   pluralNoun,
   options,
+  collapsedCount = options.length,
   labels,
   values,
   onChange,
@@ -33,7 +33,7 @@ export function MultiSelectSection<Value extends string>({
   const visibleOptions = options.filter(
     (option, index) =>
       isExpanded ||
-      index < COLLAPSED_OPTION_COUNT ||
+      index < collapsedCount ||
       values.includes(option) ||
       pressedOptions.includes(option),
   );

@@ -6,10 +6,10 @@ import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Tag } from '@/components/Tag';
 import { Touchable } from '@/components/Touchable';
-import { TREATMENT_SCHEDULE_LABELS } from '@/constants/tracking';
-import { formatDate, formatTimeOfDay } from '@/lib/date/formatDate';
-import { formatWeekday } from '@/lib/date/weekday';
-import { getActiveReminderTime, getDoseWeekday } from '@/lib/treatment/schedule';
+
+import { formatTimeOfDay } from '@/lib/date/formatDate';
+import { describeSchedule, describeTreatmentDates } from '@/lib/summary/treatmentText';
+import { getActiveReminderTime } from '@/lib/treatment/schedule';
 import type { Treatment, TreatmentSchedule } from '@/services/api/generated';
 
 const SCHEDULE_ICONS: Record<TreatmentSchedule, IconName> = {
@@ -25,13 +25,8 @@ interface TreatmentCardProps {
 
 export function TreatmentCard({ treatment, isTakenToday }: TreatmentCardProps) {
   const navigation = useNavigation();
-  const { id, name, dose, schedule, active, startDate, endDate } = treatment;
+  const { id, name, schedule, active } = treatment;
   const reminderTime = getActiveReminderTime(treatment);
-  const startText = formatDate(startDate, 'short');
-  const scheduleText =
-    schedule === 'weekly'
-      ? `Every ${formatWeekday(getDoseWeekday(treatment), 'weekday')}`
-      : TREATMENT_SCHEDULE_LABELS[schedule];
   return (
     <Touchable
       role="button"
@@ -43,19 +38,13 @@ export function TreatmentCard({ treatment, isTakenToday }: TreatmentCardProps) {
           icon={active ? SCHEDULE_ICONS[schedule] : 'pause'}
           tone={active ? 'success' : 'neutral'}
           title={name}
-          subtitle={dose ? `${dose} · ${scheduleText}` : scheduleText}
+          subtitle={describeSchedule(treatment)}
           trailing={<Icon name="chevron-right" color="textSecondary" />}
         />
         <Row wrap style={{ gap: 6 }}>
           {isTakenToday && <Tag tone="success" icon="check" label="Taken today" />}
           {reminderTime ? <Tag icon="bell" label={formatTimeOfDay(reminderTime)} /> : null}
-          <Tag
-            label={
-              !active && endDate
-                ? `${startText} to ${formatDate(endDate, 'short')}`
-                : `From ${startText}`
-            }
-          />
+          <Tag label={describeTreatmentDates(treatment)} />
         </Row>
       </Card>
     </Touchable>

@@ -1,8 +1,10 @@
+import { ListCard } from '@/components/ListCard';
+import { useToday } from '@/hooks/useClock';
 import { Chip } from '@/components/Chip';
 import { DateTimeField } from '@/components/DateTimeField';
 import { Field } from '@/components/Field';
 import { Column, Row } from '@/components/Layout';
-import { OptionCard } from '@/components/OptionCard';
+import { SwitchRow } from '@/components/SwitchRow';
 import { ReminderHint } from '@/components/ReminderHint';
 import { TextField } from '@/components/TextField';
 import { TREATMENT_SCHEDULE_LABELS, TREATMENT_SCHEDULES } from '@/constants/tracking';
@@ -11,7 +13,7 @@ import { useReminderPermission } from '@/hooks/useReminderPermission';
 import { useServices } from '@/hooks/useServices';
 import { formatWeekday, listWeekdays } from '@/lib/date/weekday';
 import type { TreatmentForm } from '@/lib/treatment/treatmentForm';
-import type { CalendarDate } from '@/services/api/generated';
+
 import { DoseSchema, TreatmentNameSchema } from '@/services/api/generated/schemas.gen';
 
 const DEFAULT_REMINDER_TIME = '08:00';
@@ -19,17 +21,12 @@ const DEFAULT_REMINDER_TIME = '08:00';
 interface TreatmentFormFieldsProps {
   form: TreatmentForm;
   nameError: string | undefined;
-  maxStartDate: CalendarDate;
   onChange: (change: Partial<TreatmentForm>) => void;
 }
 
-export function TreatmentFormFields({
-  form,
-  nameError,
-  maxStartDate,
-  onChange,
-}: TreatmentFormFieldsProps) {
+export function TreatmentFormFields({ form, nameError, onChange }: TreatmentFormFieldsProps) {
   const { DateTimePicker } = useServices();
+  const today = useToday();
   const firstWeekday = useFirstWeekday();
   return (
     <Column gap="lg">
@@ -86,11 +83,22 @@ export function TreatmentFormFields({
         Picker={DateTimePicker}
         label="Start date"
         mode="date"
-        max={maxStartDate}
+        max={form.endDate ?? today}
         value={form.startDate}
         onChange={(startDate) => onChange({ startDate })}
       />
-      {form.schedule !== 'as_needed' && (
+      {form.endDate !== null && (
+        <DateTimeField
+          Picker={DateTimePicker}
+          label="End date"
+          mode="date"
+          min={form.startDate}
+          max={today}
+          value={form.endDate}
+          onChange={(endDate) => onChange({ endDate })}
+        />
+      )}
+      {form.endDate === null && form.schedule !== 'as_needed' && (
         <ReminderFields
           time={form.reminderTime}
           onChange={(reminderTime) => onChange({ reminderTime })}
@@ -116,13 +124,14 @@ function ReminderFields({ time, onChange }: ReminderFieldsProps) {
 
   return (
     <>
-      <OptionCard
-        role="checkbox"
-        tone="success"
-        label="Remind me"
-        isSelected={time !== null}
-        onPress={time === null ? enableReminder : () => onChange(null)}
-      />
+      <ListCard>
+        <SwitchRow
+          icon="bell"
+          title="Remind me"
+          value={time !== null}
+          onChange={(isEnabled) => (isEnabled ? enableReminder() : onChange(null))}
+        />
+      </ListCard>
       {time !== null && (
         <>
           <DateTimeField

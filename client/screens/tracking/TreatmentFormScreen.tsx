@@ -1,3 +1,4 @@
+import { listOtherCourses } from '@/lib/treatment/courses';
 import { useState } from 'react';
 
 import { Banner, ErrorBanner } from '@/components/Banner';
@@ -10,7 +11,7 @@ import { useFormExit } from '@/hooks/useFormExit';
 import { useSaveTreatmentMutation } from '@/hooks/useSaveTreatment';
 import { useServices } from '@/hooks/useServices';
 import { useIsEntitled, usePremiumGate } from '@/hooks/useSubscription';
-import { useTrackingQuery } from '@/hooks/useTracking';
+import { useTrackingQuery, useTreatments } from '@/hooks/useTracking';
 import { selectById } from '@/lib/query/selectById';
 import {
   buildTreatmentFields,
@@ -24,30 +25,49 @@ import type { Treatment } from '@/services/api/generated';
 
 import { TreatmentFormFields } from './TreatmentFormFields';
 
-export function TreatmentFormScreen({ route }: ScreenProps<'TreatmentForm'>) {
+export function TreatmentFormScreen({ navigation, route }: ScreenProps<'TreatmentForm'>) {
   const treatmentId = route.params?.treatmentId;
   const trackingQuery = useTrackingQuery();
-  if (!treatmentId) return <TreatmentEditor />;
+  const [nextCourse, setNextCourse] = useState<TreatmentForm>();
+
+  function editNextCourse(form: TreatmentForm): void {
+    setNextCourse(form);
+    navigation.setParams({ treatmentId: undefined });
+  }
+
+  if (!treatmentId) return <TreatmentEditor initialEdits={nextCourse} />;
   const query = selectById({ ...trackingQuery, data: trackingQuery.data?.treatments }, treatmentId);
   return (
     <ScreenQueryBoundary query={query} skeleton={[80, 80, 80, 80]}>
-      {(treatment) => <TreatmentEditor treatment={treatment} />}
+      {(treatment) => <TreatmentEditor treatment={treatment} onRestart={editNextCourse} />}
     </ScreenQueryBoundary>
   );
 }
 
-function TreatmentEditor({ treatment }: { treatment?: Treatment }) {
+interface TreatmentEditorProps {
+  /** Undefined for a new treatment. */
+  treatment?: Treatment;
+  initialEdits?: TreatmentForm;
+  /** Receives the form of a new course of the stopped `treatment`. */
+  onRestart?: (form: TreatmentForm) => void;
+}
+
+function TreatmentEditor({ treatment, initialEdits, onRestart }: TreatmentEditorProps) {
   const { dialogs } = useServices();
   const today = useToday();
+  const treatments = useTreatments();
   const isEntitled = useIsEntitled();
   const runIfEntitled = usePremiumGate();
-  const [edits, setEdits] = useState<Partial<TreatmentForm>>();
+  const [edits, setEdits] = useState<Partial<TreatmentForm> | undefined>(initialEdits);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const saveMutation = useSaveTreatmentMutation(treatment?.id);
   useFormExit({ isDirty: edits !== undefined, isSaved: saveMutation.isSuccess });
 
   const form = { ...toTreatmentForm(treatment, today), ...edits };
   const editedFields = buildTreatmentFields(form, treatment);
+  const isStopped = treatment?.active === false;
+  const canRestart =
+    isStopped && !edits && !listOtherCourses(treatment, treatments).some(({ active }) => active);
 
   function saveFields(fields: TreatmentFields): void {
     setHasSubmitted(true);
@@ -60,7 +80,7 @@ function TreatmentEditor({ treatment }: { treatment?: Treatment }) {
   async function stopTreatment(): Promise<void> {
     const isConfirmed = await dialogs.confirmAction({
       title: 'Stop this treatment?',
-      message: 'Its reminders end. The doses you logged stay in your record.',
+      message: 'Its reminders end. It stays in your record, where you can change its end date.',
       confirmLabel: 'Stop',
       cancelLabel: 'Keep',
     });
@@ -81,15 +101,12 @@ function TreatmentEditor({ treatment }: { treatment?: Treatment }) {
         </>
       }
     >
-      {treatment?.active === false && (
+      {isStopped && (
         <Banner
           tone="neutral"
           icon="pause"
-          message="You have stopped this treatment, so it sends no reminders."
-          action={{
-            label: 'Restart treatment',
-            onPress: () => saveFields({ ...editedFields, active: true, endDate: null }),
-          }}
+          title="Stopped."
+          message="It stays in your record and sends no reminders."
         />
       )}
       <TreatmentFormFields
@@ -97,12 +114,30 @@ function TreatmentEditor({ treatment }: { treatment?: Treatment }) {
         nameError={
           hasSubmitted && editedFields.name === '' ? 'Enter the name of the treatment.' : undefined
         }
-        maxStartDate={treatment?.endDate ?? today}
+
         onChange={(change) => setEdits({ ...edits, ...change })}
       />
       {treatment?.active && (
         <Button label="Stop treatment" variant="destructive" onPress={() => void stopTreatment()} />
       )}
+      {canRestart &&
+        (form.endDate === today ? (
+          <Button
+            label="Undo stop"
+            icon="rotate-ccw"
+            variant="secondary"
+            onPress={() => saveFields({ active: true, endDate: null })}
+          />
+        ) : (
+          <Button
+            label="Start again"
+            icon="play"
+            variant="secondary"
+            onPress={() =>
+              runIfEntitled(() => onRestart?.({ ...form, startDate: today, endDate: null }))
+            }
+          />
+        ))}
     </Screen>
   );
 }

@@ -7,14 +7,14 @@ import { ReminderHint } from '@/components/ReminderHint';
 import { useToday } from '@/hooks/useClock';
 import { useReminderPermission } from '@/hooks/useReminderPermission';
 import { usePremiumGate } from '@/hooks/useSubscription';
-import type { TrackingData } from '@/hooks/useTracking';
+import type { Diary } from '@/lib/cycle/diary';
 import { compareByName } from '@/lib/treatment/doses';
 import { getActiveReminderTime } from '@/lib/treatment/schedule';
 import type { Treatment } from '@/services/api/generated';
 
 import { TreatmentCard } from './TreatmentCard';
 
-export function TreatmentsSection({ treatments, treatmentLogs }: TrackingData) {
+export function TreatmentsSection({ treatments, treatmentLogs }: Diary) {
   const navigation = useNavigation();
   const today = useToday();
   const runIfEntitled = usePremiumGate();

@@ -1,24 +1,25 @@
+import { buildDiarySummary } from '@/lib/summary/healthSummary';
 import { useNavigation } from '@react-navigation/native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { TrendsReport } from '@/components/summary/TrendsReport';
 import { useToday } from '@/hooks/useClock';
 import { usePremiumGate } from '@/hooks/useSubscription';
-import type { TrackingData } from '@/hooks/useTracking';
+import type { Diary } from '@/lib/cycle/diary';
 import { isLoggedDay } from '@/lib/cycle/loggedDay';
 
-export function TrendsSection(tracking: TrackingData) {
+export function TrendsSection(diary: Diary) {
   const navigation = useNavigation();
   const today = useToday();
   const runIfEntitled = usePremiumGate();
-  if (tracking.cycleDays.some(isLoggedDay) || tracking.treatmentLogs.some(({ taken }) => taken)) {
-    return <TrendsReport {...tracking} today={today} />;
+  if (diary.cycleDays.some(isLoggedDay) || diary.treatmentLogs.some(({ taken }) => taken)) {
+    return <TrendsReport summary={buildDiarySummary(diary, today)} />;
   }
   return (
     <EmptyState
       illustration="trends"
       title="No trends yet"
-      message="Log a few days to see how your pain and symptoms follow your cycle."
+      message="Log a few days to see how your pain and symptoms change over time."
       action={{
         label: 'Log today',
         icon: 'plus',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { setDeviceTime } from '@/testing/clock';
 import { confirmPickerValue } from '@/testing/fakes/DateTimePicker';
@@ -19,6 +19,11 @@ const renderEditForm = (options = {}) =>
     ...options,
   });
 
+async function setReminder(isEnabled: boolean) {
+  const reminderSwitch = await screen.findByRole('switch', { name: 'Remind me' });
+  await act(async () => fireEvent(reminderSwitch, 'valueChange', isEnabled));
+}
+
 beforeEach(() => setDeviceTime('2027-03-18T12:00:00Z'));
 
 test('an added treatment appears in the list', async () => {
@@ -37,7 +42,7 @@ test('a weekly treatment is uploaded with every field', async () => {
   await typeText('Dose (optional)', '1 capsule');
   await pressControl('radio', 'Weekly');
   await pressControl('radio', 'Sunday');
-  await pressControl('checkbox', 'Remind me');
+  await setReminder(true);
   await pressButton(/Reminder time/);
   confirmPickerValue('21:30');
 
@@ -51,6 +56,7 @@ test('a weekly treatment is uploaded with every field', async () => {
       schedule: 'weekly',
       weekday: 0,
       startDate: '2027-03-18',
+      endDate: null,
       reminderTime: '21:30',
       active: true,
     },
@@ -94,14 +100,50 @@ test('a stopped treatment stays listed with its dates', async () => {
   expect(await screen.findByText('Jan 1, 2027 to Mar 18, 2027')).toBeVisible();
 });
 
-test('restarting clears the end date', async () => {
-  const { server } = await renderEditForm({
-    treatments: [createTreatment({ active: false, endDate: '2027-02-01' })],
+describe('a stopped treatment', () => {
+  const stoppedTreatment = createTreatment({ active: false, endDate: '2027-02-01' });
+
+  test('keeps its dates beside the new course after a restart', async () => {
+    await renderEditForm({ treatments: [stoppedTreatment] });
+
+    await pressButton('Start again');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Since Mar 18, 2027')).toBeVisible();
+    expect(screen.getByText('Jan 1, 2027 to Feb 1, 2027')).toBeVisible();
   });
 
-  await pressButton('Restart treatment');
+  test('cannot restart while a later course is running', async () => {
+    await renderEditForm({
+      treatments: [
+        stoppedTreatment,
+        createTreatment({ id: 'treatment-2', startDate: '2027-03-01' }),
+      ],
+    });
+    await screen.findByText('End date');
 
-  await expectUploads(server, '/treatments', [{ id, active: true, endDate: null }]);
+    expect(screen.queryByRole('button', { name: 'Start again' })).toBeNull();
+  });
+
+  test('continues when the stop is undone on the same day', async () => {
+    const { server } = await renderEditForm({
+      treatments: [{ ...stoppedTreatment, endDate: '2027-03-18' }],
+    });
+
+    await pressButton('Undo stop');
+
+    await expectUploads(server, '/treatments', [{ id, active: true, endDate: null }]);
+  });
+
+  test('takes an earlier end date', async () => {
+    const { server } = await renderEditForm({ treatments: [stoppedTreatment] });
+    await pressButton(/End date/);
+    confirmPickerValue('2027-01-20');
+
+    await pressButton('Save');
+
+    await expectUploads(server, '/treatments', [{ id, endDate: '2027-01-20' }]);
+  });
 });
 
 test('an unknown treatment is not found', async () => {
@@ -114,7 +156,7 @@ test('refusing the permission prompt shows a hint in the form', async () => {
   const { services } = await renderList({ route: ['TreatmentForm'] });
   services.reminders.promptResult = 'denied';
 
-  await pressControl('checkbox', 'Remind me');
+  await setReminder(true);
 
   expect(await screen.findByText('Notifications are off.')).toBeVisible();
 });
@@ -152,7 +194,7 @@ describe('with an expired subscription', () => {
 
   test('a reminder can be removed', async () => {
     const { server } = await renderEditForm({ subscription });
-    await pressControl('checkbox', 'Remind me');
+    await setReminder(false);
 
     await pressButton('Save');
 
