@@ -21,6 +21,12 @@ test('joins bleeding days with two other days between them', () => {
   ]);
 });
 
+test('light bleeding three other days before heavier flow is not the start of a period', () => {
+  const cycleDays: CycleDay[] = [{ date: '2026-12-28', flow: 'light' }, ...januaryPeriod];
+
+  expect(findStartDates(cycleDays)).toEqual(['2027-01-01']);
+});
+
 test('keeps one period across a month boundary', () => {
   expect(findPeriods(createDays('2027-01-30', 4, { flow: 'heavy' }))).toEqual([
     { startDate: '2027-01-30', endDate: '2027-02-02', bleedingDayCount: 4 },

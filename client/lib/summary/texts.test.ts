@@ -35,6 +35,15 @@ test('a series of zeros has no peak', () => {
   expect(describePainSeries(trends)).toBe('No pain on any logged day.');
 });
 
+test('equal pain on and off the period is not a higher peak', () => {
+  const cycleDays = [
+    ...createDays('2027-03-01', 3, { flow: 'heavy', pain: 5 }),
+    { date: '2027-03-10', pain: 5 },
+  ];
+
+  expect(describeHeatMap(buildPainHeatMap(cycleDays, TODAY).value)).toContain('in 0 of 1 cycle');
+});
+
 test('pain logged on period days only supports no comparison', () => {
   const heatMap = buildPainHeatMap(createDays('2027-03-01', 5, { flow: 'heavy', pain: 8 }), TODAY);
 

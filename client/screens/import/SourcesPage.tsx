@@ -1,10 +1,11 @@
+import { ChipRadioGroup } from '@/components/ChipRadioGroup';
 import { useState } from 'react';
 
 import { Illustration } from '@/components/artwork/Illustration';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
+
 import { Disc } from '@/components/Disc';
 import { SectionTitle } from '@/components/Heading';
 import { Column, Row } from '@/components/Layout';
@@ -44,23 +45,20 @@ export function SourcesPage({ error, chooseFileProps }: FilePageProps) {
         {!isCompact && <Illustration name="file" size={112} />}
       </Row>
       <SectionTitle title="How to get your file" />
-      <Row wrap gap="sm" role="radiogroup" aria-label="Where your history is">
-        {HISTORY_SOURCES.map((source) => (
-          <Chip
-            key={source}
-            role="radio"
-            label={HISTORY_FORMAT_LABELS[source]}
-            isSelected={source === selectedSource}
-            onPress={() => setSelectedSource(source)}
-            style={{ flexGrow: 1 }}
-          />
-        ))}
-      </Row>
+      <ChipRadioGroup
+        accessibilityLabel="Where your history is"
+        options={HISTORY_SOURCES}
+        labels={HISTORY_FORMAT_LABELS}
+        value={selectedSource}
+        onPress={setSelectedSource}
+      />
       <Card gap="lg">
         {INSTRUCTIONS[selectedSource].map((instruction, index) => (
           <Row key={instruction} gap="md">
             <Disc text={String(index + 1)} size={32} />
-            <Text grow>{instruction}</Text>
+            <Column grow>
+              <Text>{instruction}</Text>
+            </Column>
           </Row>
         ))}
       </Card>

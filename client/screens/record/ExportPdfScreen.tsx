@@ -59,7 +59,7 @@ function ExportPdfForm({ record }: { record: HealthRecord }) {
       <PdfIntroCard />
       <TextField
         label="Questions for your doctor"
-        placeholder="Anything you want to ask (optional)"
+        placeholder="Anything you want to ask"
         multiline
         maxLength={MAX_QUESTIONS_LENGTH}
         value={questions}

@@ -1,3 +1,4 @@
+import { useIsCompact } from '@/components/useIsCompact';
 import type { IconName } from '@/components/Icon';
 import { ListCard } from '@/components/ListCard';
 import { SwitchRow } from '@/components/SwitchRow';
@@ -34,12 +35,14 @@ interface PdfSectionListProps {
 }
 
 export function PdfSectionList({ includedSections, onChange }: PdfSectionListProps) {
+  const isCompact = useIsCompact();
   return (
     <ListCard>
-      {SECTION_ROWS.map(({ section, ...rowProps }) => (
+      {SECTION_ROWS.map(({ section, icon, ...rowProps }) => (
         <SwitchRow
           key={section}
           {...rowProps}
+          icon={isCompact ? undefined : icon}
           value={includedSections[section]}
           onChange={(isIncluded) => onChange({ ...includedSections, [section]: isIncluded })}
         />

@@ -1,3 +1,4 @@
+import { ChipRadioGroup } from '@/components/ChipRadioGroup';
 import { useNavigation } from '@react-navigation/native';
 
 import { Chip } from '@/components/Chip';
@@ -80,19 +81,15 @@ export function DayLogFields({
         onChange={(painLocations) => onChange({ painLocations })}
       />
       <LogSection title="Effect on your day">
-        <Row wrap gap="sm" role="radiogroup" aria-label="Effect on your day">
-          {ACTIVITY_IMPACTS.map((impact) => (
-            <Chip
-              key={impact}
-              role="radio"
-              label={ACTIVITY_IMPACT_LABELS[impact]}
-              isSelected={impact === day.activityImpact}
-              onPress={() =>
-                onChange({ activityImpact: impact === day.activityImpact ? null : impact })
-              }
-            />
-          ))}
-        </Row>
+        <ChipRadioGroup
+          accessibilityLabel="Effect on your day"
+          options={ACTIVITY_IMPACTS}
+          labels={ACTIVITY_IMPACT_LABELS}
+          value={day.activityImpact}
+          onPress={(impact) =>
+            onChange({ activityImpact: impact === day.activityImpact ? null : impact })
+          }
+        />
       </LogSection>
     </>
   );

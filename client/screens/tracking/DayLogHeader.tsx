@@ -9,6 +9,9 @@ import { useIsOnline } from '@/hooks/useSync';
 import { formatDate } from '@/lib/date/formatDate';
 import type { CalendarDate } from '@/services/api/generated';
 
+/** The header does not scroll, so larger text would leave little room for the fields. */
+const MAX_FONT_SCALE = 1.3;
+
 interface DayLogHeaderProps {
   date: CalendarDate;
   cycleDayNumber: number | null;
@@ -23,11 +26,21 @@ export function DayLogHeader({ date, cycleDayNumber, isSaved }: DayLogHeaderProp
   return (
     <Row gap="md" style={{ paddingTop: SPACING.sm, paddingBottom: SPACING.xs }}>
       <Column grow>
-        <Text role="heading" variant={isCompact ? 'subheading' : 'heading'}>
+        <Text
+          role="heading"
+          variant={isCompact ? 'subheading' : 'heading'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {formatDate(date, 'weekdayDayMonth')}
         </Text>
         {/* One line, so that the fields do not move when savedText appears. */}
-        <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {isSaved ? `${dayText} · ${savedText}` : dayText}
         </Text>
       </Column>

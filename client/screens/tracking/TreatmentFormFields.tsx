@@ -1,3 +1,4 @@
+import { ChipRadioGroup } from '@/components/ChipRadioGroup';
 import { ListCard } from '@/components/ListCard';
 import { useToday } from '@/hooks/useClock';
 import { Chip } from '@/components/Chip';
@@ -49,18 +50,13 @@ export function TreatmentFormFields({ form, nameError, onChange }: TreatmentForm
         onChangeText={(dose) => onChange({ dose })}
       />
       <Field label="How often">
-        <Row wrap gap="sm" role="radiogroup" aria-label="How often">
-          {TREATMENT_SCHEDULES.map((schedule) => (
-            <Chip
-              key={schedule}
-              role="radio"
-              label={TREATMENT_SCHEDULE_LABELS[schedule]}
-              isSelected={schedule === form.schedule}
-              onPress={() => onChange({ schedule })}
-              style={{ flexGrow: 1 }}
-            />
-          ))}
-        </Row>
+        <ChipRadioGroup
+          accessibilityLabel="How often"
+          options={TREATMENT_SCHEDULES}
+          labels={TREATMENT_SCHEDULE_LABELS}
+          value={form.schedule}
+          onPress={(schedule) => onChange({ schedule })}
+        />
       </Field>
       {form.schedule === 'weekly' && (
         <Field label="Day of the week">
