@@ -3,6 +3,7 @@ import { createAppointment, createCentre, createSlot } from '@/testing/fixtures/
 import { findAppointmentToRebook, hasReachedBookingLimit, isUpcoming } from './appointments';
 import { sortCentres } from './centres';
 import { formatCountdown, formatRelativeDay, formatStart } from './formatAppointment';
+import { isInsideCancelNotice } from './selection';
 import { getDayPeriod, listSlotDays } from './slots';
 import { getTimeZoneLabel, getZonedTime } from './timeZones';
 
@@ -70,6 +71,13 @@ test("a midwife's cancellation needs no rebooking after a later booking", () => 
   ];
 
   expect(findAppointmentToRebook(appointments, Date.parse('2027-01-20'))).toBeUndefined();
+});
+
+test.each([
+  ['2027-01-21T10:29:00Z', false],
+  ['2027-01-21T10:30:00Z', true],
+])('at %s, a slot on January 22 at 10:30 is inside the cancel notice: %s', (time, expected) => {
+  expect(isInsideCancelNotice(createSlot(), Date.parse(time))).toBe(expected);
 });
 
 test('a time that two midwives offer is listed once', () => {

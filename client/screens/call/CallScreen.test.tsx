@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import type { User } from '@/services/api/generated';
 import { setDeviceTime } from '@/testing/clock';
@@ -153,6 +154,18 @@ test('she can rejoin after hanging up', async () => {
   await pressButton('Rejoin call');
 
   expect(await screen.findByText('Waiting for Claire Martin')).toBeVisible();
+});
+
+test('declining the prompt of the back action keeps the call', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { call, services } = await joinCall();
+  await act(async () => call.connectRemote());
+  services.dialogs.confirmAction.mockResolvedValue(false);
+  const [, handleBackPress] = addBackListener.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(call.getState().status).toBe('connected');
 });
 
 test('unmounting the screen leaves the call', async () => {
