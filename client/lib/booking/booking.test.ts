@@ -80,6 +80,12 @@ test.each([
   expect(isInsideCancelNotice(createSlot(), Date.parse(time))).toBe(expected);
 });
 
+test('two future appointments reach the booking limit', () => {
+  const appointments = [appointment, createAppointment({ startsAt: '2027-01-25T09:00:00Z' })];
+
+  expect(hasReachedBookingLimit(appointments, Date.parse('2027-01-20'))).toBe(true);
+});
+
 test('a time that two midwives offer is listed once', () => {
   const slots = [createSlot(), createSlot({ id: 'slot-2' })];
 
