@@ -14,7 +14,18 @@ export const openTab = (page: Page, name: string) =>
 
 export const goBack = (page: Page) => page.getByLabel(/back$/).filter({ visible: true }).click();
 
+/**
+ * Chromium skips the change event of a MediaQueryList whose `matches` is read before the next frame,
+ * and react-native-web reads it on every render. Reading a separate list keeps theme changes reliable.
+ */
+function preserveMediaQueryEvents() {
+  const matchMedia = window.matchMedia.bind(window);
+  window.matchMedia = (query) =>
+    Object.defineProperty(matchMedia(query), 'matches', { get: () => matchMedia(query).matches });
+}
+
 export async function requestCode(page: Page, email: string) {
+  await page.addInitScript(preserveMediaQueryEvents);
   await page.goto('/');
   await page.getByLabel('Email address').fill(email);
   await getButton(page, 'Send me a code').click();
