@@ -1,8 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { USER_QUERY_KEY } from '@/services/api/queryClient';
-
 import { useAccount } from './useSession';
+import { cacheUser } from './useUser';
 
 export const ADVICE_QUERY_KEY = ['advice'];
 
@@ -20,6 +19,6 @@ export function useMarkAdviceOpenedMutation() {
     mutationFn: () => api.markAdviceOpened(),
     // Advice read offline is reported on reconnect.
     networkMode: 'online',
-    onSuccess: ({ data }) => queryClient.setQueryData(USER_QUERY_KEY, data),
+    onSuccess: ({ data }) => cacheUser(queryClient, data),
   });
 }

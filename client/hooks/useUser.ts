@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { type QueryClient, useMutation, useQuery } from '@tanstack/react-query';
 
 import { type ProfileForm, toProfileInput } from '@/lib/profile/profileForm';
 import type { User } from '@/services/api/generated';
@@ -22,6 +22,12 @@ export function useSaveProfileMutation() {
   const { api, queryClient } = useAccount();
   return useMutation({
     mutationFn: async (form: ProfileForm) => api.updateMe({ body: toProfileInput(form) }),
-    onSuccess: ({ data }) => queryClient.setQueryData(USER_QUERY_KEY, data),
+    onSuccess: ({ data }) => cacheUser(queryClient, data),
   });
+}
+
+/** Cancels a refetch in flight, whose older response would overwrite `user`. */
+export async function cacheUser(queryClient: QueryClient, user: User): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: USER_QUERY_KEY });
+  queryClient.setQueryData(USER_QUERY_KEY, user);
 }

@@ -1,12 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { setDeviceTime } from '@/testing/clock';
 import { createUser, SUBSCRIPTIONS } from '@/testing/fixtures/account';
 import { createAdviceItem, createResult } from '@/testing/fixtures/screening';
 import { pressButton, pressControl, renderApp, setOnline } from '@/testing/renderApp';
 
-function renderAdvice(items = [createAdviceItem()]) {
+function renderAdvice(items = [createAdviceItem()], tabName = 'Learn') {
   return renderApp({
-    tab: ['Learn'],
+    tab: [tabName],
     results: [createResult()],
     routes: {
       'GET /advice': { kind: 'risk', band: 'high', items },
@@ -48,6 +49,23 @@ test('opening the advice completes its step', async () => {
   await pressControl('tab', 'Home');
 
   expect(await screen.findByText('2 of 5 done')).toBeVisible();
+});
+
+test('a slower profile response does not reopen the advice step', async () => {
+  const { server } = await renderAdvice([createAdviceItem()], 'Home');
+  await screen.findByText('1 of 5 done');
+  let sendProfile = () => undefined;
+  server.routes['GET /me'] = () =>
+    new Promise((resolve) => (sendProfile = () => resolve(createUser())));
+  await setDeviceTime(Date.now() + 60_000);
+  await pressControl('tab', 'Learn');
+  await screen.findByText('Ask about an ultrasound');
+  await pressControl('tab', 'Home');
+  await screen.findByText('2 of 5 done');
+
+  await act(async () => sendProfile());
+
+  expect(screen.getByText('2 of 5 done')).toBeVisible();
 });
 
 test('advice without a result offers the wellness test', async () => {
