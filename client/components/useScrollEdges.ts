@@ -19,6 +19,8 @@ export function useScrollEdges() {
     onContentSizeChange: (_width, height) => setContentHeight(height),
     onScroll: ({ nativeEvent }) => setHasOffset(nativeEvent.contentOffset.y > 0),
     scrollEventThrottle: 16,
+    // A hardware keyboard must be able to scroll content that contains no control.
+    tabIndex: isOverflowing ? 0 : undefined,
   } satisfies ScrollViewProps;
   return { edges, scrollProps };
 }

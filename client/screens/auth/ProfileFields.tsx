@@ -41,7 +41,6 @@ export function ProfileFields({ form, saveError, onChange }: ProfileFieldsProps)
           onChange({ ...form, birthYear: text.replace(/\D/g, '').slice(0, 4) })
         }
         inputMode="numeric"
-        autoComplete="birthdate-year"
       />
       <CountryField country={form.country} onChange={(country) => onChange({ ...form, country })} />
     </Column>
