@@ -14,12 +14,12 @@ import (
 const nonceLifetime = 10 * time.Minute
 
 // CreateNonce issues the value that one identity token must carry.
-func (s *Service) CreateNonce(ctx context.Context, clientIP string) (string, error) {
+func (s *Service) CreateNonce(ctx context.Context, clientNetwork string) (string, error) {
 	if s.Provider == nil {
 		return "", errNotConfigured
 	}
 	err := s.Limiter.CountRequest(ctx,
-		ratelimit.Limit{Name: "apple_nonces_per_ip", Subject: clientIP, MaxCount: 60, Window: time.Hour})
+		ratelimit.Limit{Name: "apple_nonces_per_ip", Subject: clientNetwork, MaxCount: 60, Window: time.Hour})
 	if err != nil {
 		return "", err
 	}

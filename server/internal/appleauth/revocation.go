@@ -58,7 +58,7 @@ func (s *Service) revokeQueuedTokens(ctx context.Context) error {
 	for _, pending := range revocations {
 		if err := s.Provider.RevokeToken(ctx, pending.EncryptedRefreshToken); err != nil {
 			willRetry := now.Sub(pending.RequestedAt) < revocationRetention
-			s.Logger.WarnContext(ctx, "Apple token revocation failed", "will_retry", willRetry, "error", err)
+			s.Logger.WarnContext(ctx, "Apple token revocation failed", "willRetry", willRetry, "error", err)
 			if willRetry {
 				continue
 			}

@@ -17,12 +17,12 @@ import (
 )
 
 // SignIn verifies an identity token and opens a session, creating the user on her first sign-in.
-func (s *Service) SignIn(ctx context.Context, input openapi.AppleSignInInput, clientIP string) (auth.Credentials, error) {
+func (s *Service) SignIn(ctx context.Context, input openapi.AppleSignInInput, clientNetwork string) (auth.Credentials, error) {
 	if s.Provider == nil {
 		return auth.Credentials{}, errNotConfigured
 	}
 	err := s.Limiter.CountRequest(ctx,
-		ratelimit.Limit{Name: "apple_sign_ins_per_ip", Subject: clientIP, MaxCount: 60, Window: time.Hour})
+		ratelimit.Limit{Name: "apple_sign_ins_per_ip", Subject: clientNetwork, MaxCount: 60, Window: time.Hour})
 	if err != nil {
 		return auth.Credentials{}, err
 	}

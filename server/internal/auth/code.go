@@ -12,7 +12,6 @@ import (
 	"unicode"
 
 	"github.com/jackc/pgx/v5"
-	"golang.org/x/crypto/bcrypt"
 
 	"avens/server/internal/mail"
 	"avens/server/internal/openapi"
@@ -49,13 +48,13 @@ func NormalizeEmail(input string) (string, error) {
 
 // SendCode replaces the address's live code and mails it. It never reads users, so known and
 // unknown addresses are indistinguishable.
-func (s *Service) SendCode(ctx context.Context, emailInput, clientIP string) error {
+func (s *Service) SendCode(ctx context.Context, emailInput, clientNetwork string) error {
 	email, err := NormalizeEmail(emailInput)
 	if err != nil {
 		return err
 	}
 	err = s.Limiter.CountRequest(ctx,
-		ratelimit.Limit{Name: "codes_per_ip", Subject: clientIP, MaxCount: 30, Window: time.Hour},
+		ratelimit.Limit{Name: "codes_per_ip", Subject: clientNetwork, MaxCount: 30, Window: time.Hour},
 		ratelimit.Limit{Name: "codes_per_minute", Subject: email, MaxCount: 1, Window: time.Minute},
 		ratelimit.Limit{Name: "codes_per_hour", Subject: email, MaxCount: 5, Window: time.Hour},
 		ratelimit.Limit{Name: "codes_per_day", Subject: email, MaxCount: 10, Window: 24 * time.Hour})
@@ -67,7 +66,7 @@ func (s *Service) SendCode(ctx context.Context, emailInput, clientIP string) err
 	if err != nil {
 		return err
 	}
-	codeHash, err := bcrypt.GenerateFromPassword([]byte(code), s.BcryptCost)
+	codeHash, err := hashCode(ctx, code, s.BcryptCost)
 	if err != nil {
 		return fmt.Errorf("hash sign-in code: %w", err)
 	}
@@ -86,13 +85,13 @@ func (s *Service) SendCode(ctx context.Context, emailInput, clientIP string) err
 }
 
 // VerifyCode consumes the code and opens a session, creating the user on her first sign-in.
-func (s *Service) VerifyCode(ctx context.Context, input openapi.CodeVerificationInput, clientIP string) (Credentials, error) {
+func (s *Service) VerifyCode(ctx context.Context, input openapi.CodeVerificationInput, clientNetwork string) (Credentials, error) {
 	email, err := NormalizeEmail(input.Email)
 	if err != nil {
 		return Credentials{}, err
 	}
 	err = s.Limiter.CountRequest(ctx,
-		ratelimit.Limit{Name: "verifications_per_ip", Subject: clientIP, MaxCount: 100, Window: time.Hour})
+		ratelimit.Limit{Name: "verifications_per_ip", Subject: clientNetwork, MaxCount: 100, Window: time.Hour})
 	if err != nil {
 		return Credentials{}, err
 	}
@@ -101,8 +100,8 @@ func (s *Service) VerifyCode(ctx context.Context, input openapi.CodeVerification
 	if err != nil {
 		return Credentials{}, err
 	}
-	if bcrypt.CompareHashAndPassword(codeHash, []byte(input.Code)) != nil {
-		return Credentials{}, problem.New(openapi.ErrorCodeInvalidCode, "the code does not match")
+	if err := compareCode(ctx, input.Code, codeHash); err != nil {
+		return Credentials{}, fmt.Errorf("compare sign-in code: %w", err)
 	}
 
 	var credentials Credentials
