@@ -47,14 +47,23 @@ func (s *Service) ListSlots(ctx context.Context, userID uuid.UUID, role openapi.
 	if err != nil {
 		return nil, fmt.Errorf("list slots for user %s: %w", userID, err)
 	}
-	return pgx.CollectRows(rows, scanSlot)
+	return collectSlots(rows)
 }
 
-// scanSlot scans a row of selectSlots into basic types, which pgx fills without reflection.
-func scanSlot(row pgx.CollectableRow) (slot openapi.Slot, err error) {
-	err = row.Scan((*[16]byte)(&slot.ID), (*[16]byte)(&slot.MidwifeID), &slot.MidwifeName, (*string)(&slot.Mode),
-		&slot.CentreID, &slot.StartsAt, &slot.DurationMin, (*string)(&slot.Status))
-	return slot, err
+// collectSlots reads rows of selectSlots. It reuses one scan target of basic types, which pgx fills
+// without reflection.
+func collectSlots(rows pgx.Rows) ([]openapi.Slot, error) {
+	var slot openapi.Slot
+	columns := []any{
+		(*[16]byte)(&slot.ID), (*[16]byte)(&slot.MidwifeID), &slot.MidwifeName, (*string)(&slot.Mode),
+		&slot.CentreID, &slot.StartsAt, &slot.DurationMin, (*string)(&slot.Status),
+	}
+	slots := []openapi.Slot{}
+	_, err := pgx.ForEachRow(rows, columns, func() error {
+		slots = append(slots, slot)
+		return nil
+	})
+	return slots, err
 }
 
 // CreateSlots publishes all of inputs or none. A slot that is already stored is returned unchanged.

@@ -120,6 +120,20 @@ func TestMidwifeListsOnlyHerOwnSlots(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{*appointment.SlotID}, f.midwife.ListSlotIDs(t, ""))
 }
 
+func TestEachSlotIsListedAsCreated(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	expected := []openapi.Slot{
+		f.createCentreSlot(t, f.server.CreateCentre(t).ID, slotStart),
+		f.createCentreSlot(t, f.server.CreateCentre(t).ID, slotStart.Add(time.Hour)),
+		f.midwife.CreateSlot(t, slotStart.Add(2*time.Hour)),
+	}
+
+	actual := apitest.DecodeBody[openapi.SlotList](t, f.patient.Get(t, "/slots")).Slots
+
+	assert.Equal(t, expected, actual)
+}
+
 func TestListSlotsAppliesFilters(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
