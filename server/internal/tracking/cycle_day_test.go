@@ -103,6 +103,21 @@ func TestLatestChangeWinsInEitherArrivalOrder(t *testing.T) {
 	}
 }
 
+func TestEachDayFieldHasItsOwnTimestamp(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for _, name := range []string{"flow", "pain", "symptoms", "painLocations", "activityImpact", "note"} {
+		t.Run(name, func(t *testing.T) {
+			patient, latestValue := server.CreateSubscriber(t), buildClearedDay(apitest.StartTime)[name]
+			patient.SaveChanges(t, "/cycle-days", apitest.Change{"date": today, name: latestValue})
+
+			patient.SaveChanges(t, "/cycle-days", buildFullDay(oneMinuteAgo))
+
+			assertSameJSON(t, replaceField(buildFullDay(apitest.StartTime), name, latestValue), getOnlyDay(t, patient))
+		})
+	}
+}
+
 func TestTieGoesToLaterArrival(t *testing.T) {
 	t.Parallel()
 	patient := apitest.NewServer(t).CreateSubscriber(t)

@@ -58,6 +58,24 @@ func TestRetriedCreationKeepsLaterEdit(t *testing.T) {
 	assertSameJSON(t, []apitest.Change{buildEditedTreatment(treatmentID)}, listTreatments(t, patient))
 }
 
+func TestEachTreatmentFieldHasItsOwnTimestamp(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for _, name := range []string{"name", "dose", "schedule", "active", "startDate", "endDate", "weekday", "reminderTime"} {
+		t.Run(name, func(t *testing.T) {
+			patient, treatmentID := server.CreateSubscriber(t), uuid.New()
+			creation := replaceField(apitest.BuildNewTreatment(treatmentID), "updatedAt", oneMinuteAgo)
+			latestValue := creation[name]
+			patient.SaveChanges(t, "/treatments", creation, apitest.Change{"id": treatmentID, name: latestValue})
+
+			patient.SaveChanges(t, "/treatments", replaceField(buildEditedTreatment(treatmentID), "updatedAt", oneMinuteAgo))
+
+			expected := replaceField(buildEditedTreatment(treatmentID), name, latestValue)
+			assertSameJSON(t, []apitest.Change{expected}, listTreatments(t, patient))
+		})
+	}
+}
+
 func TestTreatmentChangeKeepsOmittedFields(t *testing.T) {
 	t.Parallel()
 	patient, treatmentID := apitest.NewServer(t).CreateSubscriber(t), uuid.New()
