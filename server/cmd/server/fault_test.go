@@ -22,8 +22,6 @@ const (
 	requestCount = 40
 	// statusNoResponse stands for a request whose connection failed.
 	statusNoResponse = 0
-	waitTimeout      = 30 * time.Second
-	pollInterval     = 10 * time.Millisecond
 )
 
 // cluster is two replicas of one database. Faults are injected into process only.
@@ -170,7 +168,7 @@ func TestRetryResumesHoldOfKilledProcess(t *testing.T) {
 	assert.NoError(t, postgres.LockUser(t.Context(), blocker, patient.ID))
 	statuses := make(chan int)
 	go func() { statuses <- c.sendToProcess(t, patient, http.MethodPost, "/appointments", input) }()
-	assert.Eventually(t, func() bool { return c.healthy.CountRows(t, "slots WHERE status = 'held'") == 1 }, waitTimeout, pollInterval)
+	assert.Eventually(t, func() bool { return c.healthy.CountRows(t, "slots WHERE status = 'held'") == 1 }, apitest.WaitTimeout, apitest.PollInterval)
 	c.killProcess(t)
 	assert.Equal(t, statusNoResponse, <-statuses)
 	require.NoError(t, blocker.Rollback(t.Context()))

@@ -11,7 +11,6 @@ import (
 	"strconv"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -93,6 +92,6 @@ func waitForAddress(t testing.TB, logPath string) string {
 		require.NoError(collector, err)
 		match = addressPattern.FindSubmatch(content)
 		assert.NotNil(collector, match, "log: %s", content)
-	}, time.Minute, 10*time.Millisecond)
+	}, WaitTimeout, PollInterval)
 	return string(match[1])
 }

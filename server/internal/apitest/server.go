@@ -29,6 +29,12 @@ const SessionSecret = "test-session-secret-of-32-bytes-"
 // PoolSize keeps parallel tests within PostgreSQL's default of 100 connections.
 const PoolSize = 4
 
+// WaitTimeout and PollInterval apply to every wait for a condition. Only a failing test reaches the timeout.
+const (
+	WaitTimeout  = time.Minute
+	PollInterval = 10 * time.Millisecond
+)
+
 // StartTime is where every server's clock starts.
 var StartTime = time.Date(2027, time.January, 9, 12, 0, 0, 0, time.UTC)
 
@@ -42,6 +48,7 @@ type Server struct {
 	Mailer      *FakeMailer
 	Store       *FakeStore
 	httpClient  *http.Client
+	jobs        []jobs.Job
 }
 
 // Option changes the dependencies before the app is built.
@@ -89,6 +96,8 @@ func (s *Server) StartReplica(t testing.TB, options ...Option) *Server {
 
 	replica := *s
 	replica.App, replica.Pool, replica.URL = application, pool, "http://"+listener.Addr().String()
+	// The scheduler runs on real time, so it would change the rows of a slow test. Use RunJob.
+	replica.jobs, application.Jobs = application.Jobs, nil
 	replica.httpClient = &http.Client{Transport: &http.Transport{ExpectContinueTimeout: time.Minute}}
 	serveErrors := make(chan error)
 	go func() { serveErrors <- application.Serve(t.Context(), listener) }()
@@ -107,15 +116,15 @@ func (s *Server) SetClock(instant time.Time) {
 // RunJob runs one periodic job now.
 func (s *Server) RunJob(t testing.TB, name string) {
 	t.Helper()
-	index := slices.IndexFunc(s.App.Jobs, func(job jobs.Job) bool { return job.Name == name })
+	index := slices.IndexFunc(s.jobs, func(job jobs.Job) bool { return job.Name == name })
 	require.NotEqual(t, -1, index, "no job is named %s", name)
-	require.NoError(t, jobs.RunExclusively(t.Context(), s.Pool, s.App.Jobs[index]))
+	require.NoError(t, jobs.RunExclusively(t.Context(), s.Pool, s.jobs[index]))
 }
 
 // RunAllJobs runs every periodic job once.
 func (s *Server) RunAllJobs(t testing.TB) {
 	t.Helper()
-	for _, job := range s.App.Jobs {
+	for _, job := range s.jobs {
 		s.RunJob(t, job.Name)
 	}
 }

@@ -13,8 +13,6 @@ import (
 	"avens/server/internal/realtime"
 )
 
-const socketReadTimeout = 30 * time.Second
-
 // Socket is a user's connection to /events.
 type Socket struct {
 	Connection *websocket.Conn
@@ -41,7 +39,7 @@ func (s *Socket) SendMessage(t testing.TB, message openapi.ClientMessage) {
 // ReadEvent returns the next event.
 func (s *Socket) ReadEvent(t testing.TB) openapi.ServerEvent {
 	t.Helper()
-	require.NoError(t, s.Connection.SetReadDeadline(time.Now().Add(socketReadTimeout)))
+	require.NoError(t, s.Connection.SetReadDeadline(time.Now().Add(WaitTimeout)))
 	var event openapi.ServerEvent
 	require.NoError(t, s.Connection.ReadJSON(&event))
 	return event
@@ -73,7 +71,7 @@ func (s *Socket) DrainEvents(t testing.TB) []openapi.ServerEvent {
 // WaitForClose discards events until the server closes the socket, and returns the close frame.
 func (s *Socket) WaitForClose(t testing.TB) *websocket.CloseError {
 	t.Helper()
-	require.NoError(t, s.Connection.SetReadDeadline(time.Now().Add(socketReadTimeout)))
+	require.NoError(t, s.Connection.SetReadDeadline(time.Now().Add(WaitTimeout)))
 	var err error
 	for err == nil {
 		_, _, err = s.Connection.ReadMessage()

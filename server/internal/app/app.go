@@ -60,7 +60,7 @@ func New(dependencies Dependencies) (*App, error) {
 
 	services := &httpapi.Handlers{
 		Pool:    pool,
-		Hub:     realtime.NewHub(pool, logger),
+		Hub:     realtime.NewHub(pool, clock, logger),
 		Account: &account.Service{Pool: pool, Clock: clock},
 		Auth: &auth.Service{
 			Pool: pool, Clock: clock, Limiter: limiter, Mailer: dependencies.Mailer,

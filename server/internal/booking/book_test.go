@@ -182,7 +182,7 @@ func TestBookingCommitsFiveMinuteHoldFirst(t *testing.T) {
 	assert.Eventually(t, func() bool {
 		return f.server.CountRows(t, "slots WHERE status = 'held' AND held_until = $1 AND held_appointment_id = $2",
 			apitest.StartTime.Add(5*time.Minute), input.ID) == 1
-	}, 10*time.Second, 10*time.Millisecond)
+	}, apitest.WaitTimeout, apitest.PollInterval)
 	require.NoError(t, tx.Rollback(t.Context()))
 	assert.Equal(t, http.StatusOK, (<-responses).Status)
 }

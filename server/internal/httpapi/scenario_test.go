@@ -56,8 +56,6 @@ func createScenario(t testing.TB, options ...apitest.Option) scenario {
 	s.createSchedule(t)
 	s.appleNonce = apitest.DecodeBody[openapi.AppleNonce](t, s.owner.Post(t, "/auth/apple/nonce", nil)).Nonce
 	server.RequestCode(t, "new@example.com")
-	// Leave the scheduler nothing to change while a test compares the tables.
-	server.RunAllJobs(t)
 	return s
 }
 

@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jonboulle/clockwork"
 
 	"avens/server/internal/openapi"
 	"avens/server/internal/problem"
@@ -18,6 +19,7 @@ const maxSocketsPerUser = 10
 // Hub holds the sockets of one replica.
 type Hub struct {
 	pool   *pgxpool.Pool
+	clock  clockwork.Clock
 	logger *slog.Logger
 	// ready is closed once the first LISTEN has been executed.
 	ready      chan struct{}
@@ -30,8 +32,8 @@ type Hub struct {
 }
 
 // NewHub returns a hub without sockets.
-func NewHub(pool *pgxpool.Pool, logger *slog.Logger) *Hub {
-	return &Hub{pool: pool, logger: logger, ready: make(chan struct{}), socketsByUser: map[uuid.UUID][]*Socket{}}
+func NewHub(pool *pgxpool.Pool, clock clockwork.Clock, logger *slog.Logger) *Hub {
+	return &Hub{pool: pool, clock: clock, logger: logger, ready: make(chan struct{}), socketsByUser: map[uuid.UUID][]*Socket{}}
 }
 
 func (h *Hub) registerSocket(socket *Socket) error {

@@ -8,6 +8,7 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/gorilla/websocket"
+	"github.com/jonboulle/clockwork"
 
 	"avens/server"
 	"avens/server/internal/openapi"
@@ -24,7 +25,7 @@ const (
 // readMessages passes the client's messages to the handler until the socket is cancelled or the
 // handler returns an error.
 func (s *Socket) readMessages(ctx context.Context, connection *websocket.Conn) error {
-	reader, err := newMessageReader(connection)
+	reader, err := newMessageReader(connection, s.clock)
 	if err != nil {
 		return err
 	}
@@ -51,17 +52,18 @@ func (s *Socket) readMessages(ctx context.Context, connection *websocket.Conn) e
 // messageReader enforces the size limit, the rate limit and the contract on one connection.
 type messageReader struct {
 	connection   *websocket.Conn
+	clock        clockwork.Clock
 	schema       *openapi3.Schema
 	windowEndsAt time.Time
 	messageCount int
 }
 
-func newMessageReader(connection *websocket.Conn) (*messageReader, error) {
+func newMessageReader(connection *websocket.Conn, clock clockwork.Clock) (*messageReader, error) {
 	contract, err := server.LoadContract()
 	if err != nil {
 		return nil, err
 	}
-	reader := &messageReader{connection: connection, schema: contract.Components.Schemas["ClientMessage"].Value}
+	reader := &messageReader{connection: connection, clock: clock, schema: contract.Components.Schemas["ClientMessage"].Value}
 	connection.SetReadLimit(maxMessageBytes)
 	connection.SetPongHandler(func(string) error { return reader.extendDeadline() })
 	return reader, nil
@@ -79,7 +81,7 @@ func (r *messageReader) readMessage() (openapi.ClientMessage, error) {
 	if err != nil {
 		return openapi.ClientMessage{}, err
 	}
-	if now := time.Now(); now.After(r.windowEndsAt) {
+	if now := r.clock.Now(); now.After(r.windowEndsAt) {
 		r.windowEndsAt, r.messageCount = now.Add(rateWindow), 0
 	}
 	r.messageCount++

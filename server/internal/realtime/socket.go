@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
+	"github.com/jonboulle/clockwork"
 
 	"avens/server/internal/openapi"
 )
@@ -50,6 +51,7 @@ type Address struct {
 type Socket struct {
 	Address
 	sessionID uuid.UUID
+	clock     clockwork.Clock
 	handler   Handler
 	sendQueue chan []byte
 	// cancel starts closing the socket and does not block.

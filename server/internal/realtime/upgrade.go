@@ -38,6 +38,7 @@ func (h *Hub) AcceptSocket(writer http.ResponseWriter, request *http.Request, pr
 	socket := &Socket{
 		Address:   Address{UserID: principal.UserID, SocketID: uuid.New()},
 		sessionID: principal.SessionID,
+		clock:     h.clock,
 		handler:   handler,
 		sendQueue: make(chan []byte, sendQueueLength),
 		cancel:    cancel,

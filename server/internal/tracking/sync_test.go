@@ -84,7 +84,7 @@ func TestPullReadsRowsFromSnapshotOfItsVersion(t *testing.T) {
 		tag, err := writer.Exec(t.Context(), `SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))`)
 		require.NoError(collector, err)
 		assert.Positive(collector, tag.RowsAffected())
-	}, 10*time.Second, 10*time.Millisecond)
+	}, apitest.WaitTimeout, apitest.PollInterval)
 	require.NoError(t, writer.Commit(t.Context()))
 	reader.Wait()
 
