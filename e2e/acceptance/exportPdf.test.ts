@@ -6,7 +6,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { buildSummaryHtml } from '@/lib/pdf/buildSummaryHtml';
 import { createPdfInput, createTenYearRecord } from '@/testing/fixtures/pdf';
 
-import { getButton, signIn } from '../support/app';
+import { getButton, goBack, signIn } from '../support/app';
 import {
   chooseFile,
   downloadSummaryHtml,
@@ -83,7 +83,7 @@ test('declining the discard prompt keeps her questions', async ({ page }) => {
   await page.getByLabel('Questions for your doctor').fill('Do I need an MRI?');
   const dismissal = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
 
-  await page.getByLabel(/back$/).filter({ visible: true }).click();
+  await goBack(page);
   await dismissal;
 
   await expect(page.getByLabel('Questions for your doctor')).toHaveValue('Do I need an MRI?');

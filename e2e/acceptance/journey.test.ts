@@ -1,6 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { answerQuestions, getButton, getText, openTab, signIn } from '../support/app';
+import { answerQuestions, getButton, getText, goBack, openTab, signIn } from '../support/app';
 import {
   createCentre,
   getSlotTimes,
@@ -20,8 +20,6 @@ const REASON = 'Painful periods that keep me off work.';
 const NOTE = 'We talked through your pain. The next step is a pelvic ultrasound.';
 const SPECIALTY = 'Radiologist, pelvic imaging';
 const REFERRAL_TEXT = 'Bring your health summary.';
-
-const goBack = (page: Page) => page.getByLabel(/back$/).filter({ visible: true }).click();
 
 async function signUp(page: Page) {
   await signIn(page, { email: createEmail() });

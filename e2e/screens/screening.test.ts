@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { answerQuestions, getButton, getText, openTab, signIn } from '../support/app';
+import { answerQuestions, getButton, getText, goBack, openTab, signIn } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import {
   buildAnswers,
@@ -47,7 +47,7 @@ test('high risk score', async ({ page, context }) => {
   await captureScreen(getButton(page, 'Take it again'), 'screening-result-sections');
   await getButton(page, 'Your answers').click();
   await captureScreen(getText(page, 'Risk score 65'), 'screening-answers');
-  await page.getByLabel(/back$/).filter({ visible: true }).click();
+  await goBack(page);
   await getButton(page, 'See your advice').click();
   await captureScreen(getText(page, 'not a diagnosis'), 'advice');
   await context.setOffline(true);

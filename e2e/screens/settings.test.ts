@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton, getText, openTab, signIn } from '../support/app';
+import { getButton, getText, goBack, openTab, signIn } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { executeSql } from '../support/database';
 import { openSettings } from '../support/settings';
@@ -59,7 +59,7 @@ test('record accesses', async ({ page }) => {
     INSERT INTO record_accesses (midwife_id, patient_id, resource, accessed_at) VALUES
       ('${midwife.id}', '${patient.id}', 'summary', now() - interval '50 hours'),
       ('${midwife.id}', '${patient.id}', 'attachment', now())`);
-  await page.getByLabel(/back$/).filter({ visible: true }).click();
+  await goBack(page);
   await getButton(page, 'Who has read my record').click();
   await captureScreen(getText(page, 'Opened an exam report'), 'settings-accesses');
 });

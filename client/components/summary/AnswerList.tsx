@@ -1,4 +1,4 @@
-import { ListCard } from '@/components/ListCard';
+import { ListSection } from '@/components/ListSection';
 import { Column, Row } from '@/components/Layout';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -17,27 +17,22 @@ interface AnswerListProps {
 
 export function AnswerList({ answers, onEdit }: AnswerListProps) {
   return [...groupItems(answers, ({ section }) => section)].map(([section, sectionAnswers]) => (
-    <Column key={section} gap="sm" style={{ marginTop: SPACING.xs }}>
-      <Text role="heading" variant="overline" color="textSecondary">
-        {section}
-      </Text>
-      <ListCard>
-        {sectionAnswers.map((answer) =>
-          onEdit ? (
-            <Touchable
-              key={answer.questionId}
-              role="button"
-              accessibilityHint="Change this answer"
-              onPress={() => onEdit(answer.questionId)}
-            >
-              <AnswerRow answer={answer} isEditable />
-            </Touchable>
-          ) : (
-            <AnswerRow key={answer.questionId} answer={answer} />
-          ),
-        )}
-      </ListCard>
-    </Column>
+    <ListSection key={section} title={section}>
+      {sectionAnswers.map((answer) =>
+        onEdit ? (
+          <Touchable
+            key={answer.questionId}
+            role="button"
+            accessibilityHint="Change this answer"
+            onPress={() => onEdit(answer.questionId)}
+          >
+            <AnswerRow answer={answer} isEditable />
+          </Touchable>
+        ) : (
+          <AnswerRow key={answer.questionId} answer={answer} />
+        ),
+      )}
+    </ListSection>
   ));
 }
 

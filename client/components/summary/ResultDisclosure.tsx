@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Card } from '@/components/Card';
 import { ListCard } from '@/components/ListCard';
-import { Meter } from '@/components/Meter';
+import { SectionMeters } from '@/components/summary/SectionMeters';
 import { RESULT_NAMES } from '@/constants/screening';
 import { formatDate } from '@/lib/date/formatDate';
 import type { ScreeningResult } from '@/lib/screening/results';
@@ -32,15 +32,7 @@ export function ResultDisclosure({ result }: { result: ScreeningResult }) {
       {isExpanded && (
         <>
           <Card>
-            {result.sections.map(({ section, points, maxPoints }) => (
-              <Meter
-                key={section}
-                label={section}
-                valueText={`${points} of ${maxPoints}`}
-                value={points}
-                maxValue={maxPoints}
-              />
-            ))}
+            <SectionMeters sections={result.sections} />
           </Card>
           <AnswerList answers={result.answerDetails} />
         </>

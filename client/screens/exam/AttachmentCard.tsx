@@ -54,7 +54,7 @@ function AttachmentPicker({ examId }: { examId: string }) {
         <Banner
           tone="primary"
           icon="alert-circle"
-          message={`That file is over ${MAX_SIZE_TEXT}. Choose a smaller one.`}
+          message={`That file is over ${MAX_SIZE_TEXT}, or your reports have filled their space. Choose a smaller file or remove another report.`}
         />
       ) : (
         <ErrorBanner error={addMutation.error} />

@@ -1,4 +1,5 @@
-import { Banner, ErrorBanner } from '@/components/Banner';
+import { Banner } from '@/components/Banner';
+import { ReportStatusBanner } from '@/components/care/ReportStatusBanner';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { HealthSummary } from '@/components/summary/HealthSummary';
@@ -16,11 +17,7 @@ export function HealthSummaryScreen({ navigation }: ScreenProps<'HealthSummary'>
   const syncBannerProps = useSyncBannerProps();
   const refreshAll = useRefreshAll();
   // In the footer, the download's state is visible wherever the report is in the list.
-  const attachmentBanner = isOpening ? (
-    <Banner tone="neutral" icon="download" message="Opening the report…" />
-  ) : (
-    error && <ErrorBanner error={error} />
-  );
+  const attachmentBanner = (isOpening || error) && <ReportStatusBanner error={error} />;
 
   return (
     <Screen onRefresh={refreshAll} footer={attachmentBanner}>

@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { Disclaimer } from '@/components/Disclaimer';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
-import { Meter } from '@/components/Meter';
+import { SectionMeters } from '@/components/summary/SectionMeters';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { Tag } from '@/components/Tag';
@@ -100,15 +100,7 @@ function ResultDetails({
         <Text role="heading" variant="subheading">
           What shaped your {kind === 'risk' ? 'score' : 'result'}
         </Text>
-        {result.sections.map(({ section, points, maxPoints }) => (
-          <Meter
-            key={section}
-            label={section}
-            valueText={`${points} of ${maxPoints}`}
-            value={points}
-            maxValue={maxPoints}
-          />
-        ))}
+        <SectionMeters sections={result.sections} />
         <Text variant="caption" color="textSecondary">
           These points add up what you reported. They are not the chance that you have
           endometriosis. Questions that do not apply to you, on periods or sex for example, add no
