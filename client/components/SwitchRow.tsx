@@ -23,7 +23,9 @@ export function SwitchRow({ value, isDisabled, onChange, ...rowProps }: SwitchRo
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessible
+          accessibilityLabel={rowProps.title}
+          accessibilityState={{ checked: value }}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}
