@@ -21,7 +21,10 @@ export const goBack = (page: Page) => page.getByLabel(/back$/).filter({ visible:
 function preserveMediaQueryEvents() {
   const matchMedia = window.matchMedia.bind(window);
   window.matchMedia = (query) =>
-    Object.defineProperty(matchMedia(query), 'matches', { get: () => matchMedia(query).matches });
+    Object.defineProperty(matchMedia(query), 'matches', {
+      configurable: true,
+      get: () => matchMedia(query).matches,
+    });
 }
 
 export async function requestCode(page: Page, email: string) {
