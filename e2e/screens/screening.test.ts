@@ -107,3 +107,10 @@ test('loading, failed and empty', async ({ page }) => {
   await getButton(page, 'Try again').click();
   await captureScreen(getText(page, 'Advice that fits you'), 'advice-empty');
 });
+
+test('score history', async ({ page }) => {
+  await signIn(page, { email: 'member@avens.test' });
+  await openTab(page, 'Record');
+  await getText(page, 'All scores').click();
+  await captureScreen(getText(page, /^Wellness result/), 'screening-history');
+});
