@@ -1413,6 +1413,7 @@ components:
         reason: { type: string }
         status: { $ref: '#/components/schemas/AppointmentStatus' }
         cancelledBy: { $ref: '#/components/schemas/Role' }
+        cancelledAt: { $ref: '#/components/schemas/Timestamp' }
         cancelDeadline: { $ref: '#/components/schemas/Timestamp' }
         joinOpensAt: { $ref: '#/components/schemas/Timestamp' }
         joinClosesAt: { $ref: '#/components/schemas/Timestamp' }

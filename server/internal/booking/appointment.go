@@ -61,7 +61,7 @@ func (s *Service) loadAppointment(ctx context.Context, db postgres.Querier, user
 func (s *Service) queryAppointments(ctx context.Context, db postgres.Querier, userID uuid.UUID, condition string, argument any) ([]openapi.Appointment, error) {
 	appointments, err := postgres.QueryAll[openapi.Appointment](ctx, db, `
 		SELECT a.id, a.slot_id, a.patient_id, a.midwife_id, `+MidwifeNameColumn+`, a.mode, a.starts_at, a.duration_min,
-			a.reason, a.status, a.cancelled_by, a.note, a.needs_no_imaging, a.created_at,
+			a.reason, a.status, a.cancelled_by, a.cancelled_at, a.note, a.needs_no_imaging, a.created_at,
 			(SELECT to_jsonb(c) || jsonb_build_object('timeZone', c.time_zone) FROM centres c WHERE c.id = a.centre_id) AS centre,
 			CASE WHEN a.midwife_id = $1 THEN build_patient_json($1, a.patient_id, $2) END AS patient,
 			build_referral_json(r.id) AS referral,

@@ -55,7 +55,8 @@ func cancelBookedAppointment(ctx context.Context, tx pgx.Tx, userID uuid.UUID, a
 	if userID == appointment.MidwifeID {
 		cancelledBy, otherPartyID, releaseSlots = openapi.RoleMidwife, appointment.PatientID, removeSlots
 	}
-	_, err := tx.Exec(ctx, `UPDATE appointments SET status = 'cancelled', cancelled_by = $2 WHERE id = $1`, appointment.ID, cancelledBy)
+	_, err := tx.Exec(ctx, `UPDATE appointments SET status = 'cancelled', cancelled_by = $2, cancelled_at = $3 WHERE id = $1`,
+		appointment.ID, cancelledBy, now)
 	if err != nil {
 		return err
 	}

@@ -59,6 +59,18 @@ func TestMidwifeCancellationAfterDeadlineRemovesSlot(t *testing.T) {
 	assert.Zero(t, f.server.CountRows(t, "slots"))
 }
 
+func TestCancellationRecordsItsTime(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	appointment := f.bookAppointment(t)
+	expected := slotStart.Add(-time.Hour)
+	f.server.SetClock(expected)
+
+	f.midwife.CancelAppointment(t, appointment.ID)
+
+	assert.Equal(t, &expected, f.patient.GetAppointment(t, appointment.ID).CancelledAt)
+}
+
 func TestRepeatedCancellationKeepsLaterBooking(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

@@ -27,7 +27,8 @@ var exportQueries = map[string]string{
 		FROM slots s LEFT JOIN centres c ON c.id = s.centre_id WHERE s.midwife_id = $1 ORDER BY s.starts_at`,
 	"appointments": `
 		SELECT a.id, m.display_name "midwifeName", a.mode, c.name "centreName", a.starts_at "startsAt",
-			a.duration_min "durationMin", a.status, a.cancelled_by "cancelledBy", a.created_at "createdAt",
+			a.duration_min "durationMin", a.status, a.cancelled_by "cancelledBy", a.cancelled_at "cancelledAt",
+			a.created_at "createdAt",
 			CASE WHEN a.patient_id = $1 THEN a.reason END "reason",
 			CASE WHEN a.patient_id = $1 THEN a.note END "note",
 			CASE WHEN a.patient_id = $1 THEN a.needs_no_imaging END "needsNoImaging"

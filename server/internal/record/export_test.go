@@ -74,6 +74,14 @@ func TestExportIncludesWhatSummaryExcludes(t *testing.T) {
 	assert.Equal(t, "draft", export["submissions"][0]["status"])
 }
 
+func TestExportIncludesCancellationTime(t *testing.T) {
+	t.Parallel()
+	fixture := createCareFixture(t)
+	fixture.patient.CancelAppointment(t, fixture.appointment.ID)
+
+	assert.NotNil(t, exportData(t, fixture.patient)["appointments"][0]["cancelledAt"])
+}
+
 func TestExportHoldsNoSecret(t *testing.T) {
 	t.Parallel()
 	fixture := createExportFixture(t)
