@@ -28,26 +28,6 @@ func (s *Service) CancelAppointment(ctx context.Context, userID, appointmentID u
 	})
 }
 
-// ClearFutureSchedule cancels the user's future appointments regardless of their deadlines, and
-// removes her future slots if she is a midwife. The caller holds the user's lock.
-func (s *Service) ClearFutureSchedule(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
-	now := s.Clock.Now()
-	err := lockMidwives(ctx, tx, `SELECT midwife_id FROM appointments WHERE patient_id = $1 AND status = 'booked'`, userID)
-	if err != nil {
-		return err
-	}
-	appointments, err := s.queryAppointments(ctx, tx, userID, `a.status = 'booked' AND a.starts_at > $3`, now)
-	if err != nil {
-		return err
-	}
-	for _, appointment := range appointments {
-		if err := cancelBookedAppointment(ctx, tx, userID, appointment, now); err != nil {
-			return err
-		}
-	}
-	return removeSlots(ctx, tx, `midwife_id = $1 AND starts_at > $2`, userID, now)
-}
-
 // cancelBookedAppointment reopens the slot when userID is the patient, and removes it when she is
 // the midwife, who is no longer available at that time.
 func cancelBookedAppointment(ctx context.Context, tx pgx.Tx, userID uuid.UUID, appointment openapi.Appointment, now time.Time) error {

@@ -19,7 +19,7 @@ func (s *Service) RequestDeletion(ctx context.Context, userID uuid.UUID) error {
 		if err := postgres.LockUser(ctx, tx, userID); err != nil {
 			return err
 		}
-		if err := s.Booking.ClearFutureSchedule(ctx, tx, userID); err != nil {
+		if err := s.Booking.CloseSchedule(ctx, tx, userID); err != nil {
 			return err
 		}
 		if err := s.AppleAuth.DetachIdentity(ctx, tx, userID); err != nil {

@@ -116,6 +116,52 @@ func TestMidwifeDeletionRemovesFutureSlots(t *testing.T) {
 	assert.Zero(t, f.server.CountRows(t, "slots"))
 }
 
+func TestMidwifeDeletionCancelsStartedAppointmentWithoutNote(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.server.SetClock(f.appointment.StartsAt)
+	expected := f.appointment
+	expected.MidwifeName, expected.Status = "Former midwife", openapi.AppointmentStatusCancelled
+	expected.CancelledBy, expected.CancelledAt = new(openapi.RoleMidwife), &f.appointment.StartsAt
+
+	requestDeletion(t, f.midwife)
+
+	assert.Equal(t, expected, f.patient.GetAppointment(t, f.appointment.ID))
+}
+
+func TestMidwifeDeletionCompletesStartedAppointmentWithNote(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.server.SetClock(f.appointment.StartsAt)
+	require.Empty(t, f.midwife.SaveReferral(t, f.appointment.ID).ErrorCode)
+	expected := f.patient.GetAppointment(t, f.appointment.ID)
+	expected.MidwifeName, expected.Status = "Former midwife", openapi.AppointmentStatusCompleted
+
+	requestDeletion(t, f.midwife)
+
+	assert.Equal(t, expected, f.patient.GetAppointment(t, f.appointment.ID))
+}
+
+func TestMidwifeDeletionSendsNoMailForStartedAppointment(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.server.SetClock(f.appointment.StartsAt)
+
+	requestDeletion(t, f.midwife)
+
+	assert.Zero(t, f.server.CountRows(t, "booking_notices WHERE user_id = $1", f.patient.ID))
+}
+
+func TestPatientDeletionLeavesOutcomeOfStartedAppointmentToMidwife(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.server.SetClock(f.appointment.StartsAt)
+
+	requestDeletion(t, f.patient)
+
+	assert.Equal(t, openapi.AppointmentStatusBooked, f.midwife.GetAppointment(t, f.appointment.ID).Status)
+}
+
 func TestMidwifeDeletionDuringBookingsLeavesNoneBooked(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
