@@ -68,6 +68,12 @@ func (s *Server) CreateMidwife(t testing.TB) *Client {
 	return client
 }
 
+// RevokeMidwifeRole makes a midwife a patient again, as an operator would.
+func (c *Client) RevokeMidwifeRole(t testing.TB) {
+	t.Helper()
+	c.Server.ExecuteSQL(t, `UPDATE users SET role = 'patient' WHERE id = $1`, c.ID)
+}
+
 // SetSubscription verifies a receipt for which the store reports status and expiresAt.
 func (c *Client) SetSubscription(t testing.TB, status openapi.SubscriptionStatus, expiresAt time.Time) {
 	t.Helper()

@@ -57,7 +57,8 @@ func (s *Service) erasePatient(ctx context.Context, userID uuid.UUID) error {
 }
 
 // eraseMidwife keeps her anonymized row, to which her patients' records refer as midwife_id. No
-// cascade runs, so the tables of her own rows are read from the catalog.
+// cascade runs, so the tables of her own rows are read from the catalog. The row stays due, so
+// later runs repeat this without effect.
 func (s *Service) eraseMidwife(ctx context.Context, userID uuid.UUID) error {
 	columns, err := postgres.QueryAll[ownerColumn](ctx, s.Pool, `
 		SELECT c.conrelid::regclass::text AS table_name, quote_ident(a.attname) AS column_name

@@ -146,3 +146,16 @@ func TestMidwifeErasureRemovesHerEarlierPatientRecord(t *testing.T) {
 
 	assert.Equal(t, []string{"users"}, f.findTablesContaining(t, f.patient.ID.String()))
 }
+
+func TestErasureSucceedsForFormerMidwifeNamedOnlyInAccessLog(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	require.Equal(t, http.StatusOK, f.midwife.Get(t, "/patients/"+f.patient.ID.String()+"/summary").Status)
+	// Rescheduling to another midwife has this effect.
+	f.server.ExecuteSQL(t, `UPDATE appointments SET midwife_id = $1`, f.server.CreateMidwife(t).ID)
+	f.midwife.RevokeMidwifeRole(t)
+
+	f.eraseUser(t, f.midwife)
+
+	assert.Equal(t, 1, f.server.CountRows(t, "record_accesses JOIN users u ON u.id = midwife_id WHERE display_name = 'Former midwife'"))
+}

@@ -11,7 +11,9 @@ import (
 )
 
 // isMidwifeCondition also matches a user who lost the role but still appears in patients' records.
-const isMidwifeCondition = `(users.role = 'midwife' OR EXISTS (SELECT FROM appointments WHERE midwife_id = users.id))`
+const isMidwifeCondition = `(users.role = 'midwife'
+	OR EXISTS (SELECT FROM appointments WHERE midwife_id = users.id)
+	OR EXISTS (SELECT FROM record_accesses WHERE midwife_id = users.id))`
 
 // RequestDeletion closes an account in one transaction. Its records are erased after erasureDelay.
 func (s *Service) RequestDeletion(ctx context.Context, userID uuid.UUID) error {

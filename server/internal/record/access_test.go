@@ -67,7 +67,7 @@ func TestMidwifeWithoutAccessReadsNothing(t *testing.T) {
 func TestUserWhoLostMidwifeRoleCannotReadAttachment(t *testing.T) {
 	t.Parallel()
 	fixture := createCareFixture(t)
-	fixture.server.ExecuteSQL(t, `UPDATE users SET role = 'patient' WHERE id = $1`, fixture.midwife.ID)
+	fixture.midwife.RevokeMidwifeRole(t)
 
 	assert.Equal(t, http.StatusNotFound, fixture.midwife.Get(t, fixture.attachmentPath).Status)
 }
