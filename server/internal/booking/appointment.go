@@ -69,7 +69,7 @@ func (s *Service) queryAppointments(ctx context.Context, db postgres.Querier, us
 		FROM appointments a
 		JOIN users m ON m.id = a.midwife_id
 		LEFT JOIN referrals r ON r.appointment_id = a.id
-		WHERE (a.patient_id = $1 OR a.midwife_id = $1) AND (`+condition+`)
+		WHERE `+ParticipantCondition+` AND (`+condition+`)
 		ORDER BY a.starts_at DESC, a.created_at DESC, a.id LIMIT $4`, userID, s.Clock.Now(), argument, maxListLength)
 	if err != nil {
 		return nil, fmt.Errorf("query appointments of user %s: %w", userID, err)

@@ -32,6 +32,16 @@ func TestAppointmentIsHiddenFromOtherUsers(t *testing.T) {
 	}
 }
 
+func TestUserWhoLostMidwifeRoleListsNoAppointmentOfHerPatients(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.bookAppointment(t)
+
+	f.midwife.RevokeMidwifeRole(t)
+
+	assert.Empty(t, apitest.DecodeBody[openapi.AppointmentList](t, f.midwife.Get(t, "/appointments")).Appointments)
+}
+
 func TestMidwifeSeesLatestResultOfBookedPatient(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

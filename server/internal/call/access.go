@@ -22,8 +22,8 @@ func (s *Service) IssueAccess(ctx context.Context, userID, appointmentID uuid.UU
 	var startsAt time.Time
 	var callChannel *string
 	err := s.Pool.QueryRow(ctx, `
-		SELECT status, starts_at, call_channel FROM appointments WHERE id = $1 AND $2 IN (patient_id, midwife_id)`,
-		appointmentID, userID).Scan(&status, &startsAt, &callChannel)
+		SELECT status, starts_at, call_channel FROM appointments a WHERE `+booking.ParticipantCondition+` AND id = $2`,
+		userID, appointmentID).Scan(&status, &startsAt, &callChannel)
 
 	switch now := s.Clock.Now(); {
 	case err != nil:

@@ -46,6 +46,15 @@ func TestAccessIsNotFoundForUnrelatedUser(t *testing.T) {
 	assert.Equal(t, "not_found", call.requestAccess(t, call.server.CreateMidwife(t)).ErrorCode)
 }
 
+func TestAccessIsNotFoundForUserWhoLostMidwifeRole(t *testing.T) {
+	t.Parallel()
+	call := createOpenCall(t)
+
+	call.midwife.RevokeMidwifeRole(t)
+
+	assert.Equal(t, "not_found", call.requestAccess(t, call.midwife).ErrorCode)
+}
+
 func TestAccessIsRefusedAfterCancellation(t *testing.T) {
 	t.Parallel()
 	call := createOpenCall(t)

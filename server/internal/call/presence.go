@@ -18,7 +18,7 @@ import (
 func (s *Service) HandleOpen(ctx context.Context, socket *realtime.Socket) error {
 	appointments, err := postgres.QueryAll[appointment](ctx, s.Pool, `
 		SELECT a.id FROM appointments a JOIN call_participants p ON p.appointment_id = a.id
-		WHERE (a.patient_id = $1 OR a.midwife_id = $1) AND p.user_id <> $1 AND a.status = 'booked' AND a.starts_at >= $2`,
+		WHERE `+booking.ParticipantCondition+` AND p.user_id <> $1 AND a.status = 'booked' AND a.starts_at >= $2`,
 		socket.UserID, s.Clock.Now().Add(-booking.JoinClosesAfter))
 	if err != nil {
 		return fmt.Errorf("list calls of user %s: %w", socket.UserID, err)
@@ -39,9 +39,9 @@ func (s *Service) HandleClose(ctx context.Context, socket *realtime.Socket) erro
 func (s *Service) joinCall(ctx context.Context, socket *realtime.Socket, callChannel string) error {
 	var appointmentID uuid.UUID
 	err := s.Pool.QueryRow(ctx, `
-		SELECT id FROM appointments
-		WHERE call_channel = $1 AND $2 IN (patient_id, midwife_id) AND status = 'booked' AND starts_at BETWEEN $3 AND $4`,
-		callChannel, socket.UserID, s.Clock.Now().Add(-channelLifetime), s.Clock.Now().Add(booking.JoinOpensBefore),
+		SELECT id FROM appointments a
+		WHERE `+booking.ParticipantCondition+` AND call_channel = $2 AND status = 'booked' AND starts_at BETWEEN $3 AND $4`,
+		socket.UserID, callChannel, s.Clock.Now().Add(-channelLifetime), s.Clock.Now().Add(booking.JoinOpensBefore),
 	).Scan(&appointmentID)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return socket.SendEvent(openapi.ServerEvent{Type: openapi.ServerEventTypeCallRefused, CallChannel: &callChannel})

@@ -141,6 +141,16 @@ func TestUnrelatedUserWithChannelIsRefused(t *testing.T) {
 	assert.Contains(t, events, call.buildInCallEvent(callRefused))
 }
 
+func TestUserWhoLostMidwifeRoleIsRefused(t *testing.T) {
+	t.Parallel()
+	call := createOpenCall(t)
+	call.midwife.RevokeMidwifeRole(t)
+
+	events := call.sendMessage(t, call.midwife.OpenSocket(t), joinCall, nil)
+
+	assert.Contains(t, events, call.buildInCallEvent(callRefused))
+}
+
 func TestChannelIsRefusedAfterCancellation(t *testing.T) {
 	t.Parallel()
 	call := createOpenCall(t)

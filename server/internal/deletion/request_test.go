@@ -116,6 +116,16 @@ func TestMidwifeDeletionRemovesFutureSlots(t *testing.T) {
 	assert.Zero(t, f.server.CountRows(t, "slots"))
 }
 
+func TestDeletionOfUserWhoLostMidwifeRoleCancelsHerAppointments(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.midwife.RevokeMidwifeRole(t)
+
+	requestDeletion(t, f.midwife)
+
+	assert.Equal(t, openapi.AppointmentStatusCancelled, f.patient.GetAppointment(t, f.appointment.ID).Status)
+}
+
 func TestMidwifeDeletionCancelsStartedAppointmentWithoutNote(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
