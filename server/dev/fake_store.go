@@ -2,9 +2,9 @@ package main
 
 import (
 	"context"
-	"time"
 
 	"github.com/google/uuid"
+	"github.com/jonboulle/clockwork"
 
 	"avens/server/internal/openapi"
 	"avens/server/internal/problem"
@@ -12,11 +12,13 @@ import (
 )
 
 // fakeStore reads the status from the receipt and gives each user her own purchase.
-type fakeStore struct{}
+type fakeStore struct {
+	clock clockwork.Clock
+}
 
-func (fakeStore) VerifyReceipt(_ context.Context, userID uuid.UUID, receipt string) (subscription.Purchase, error) {
+func (s fakeStore) VerifyReceipt(_ context.Context, userID uuid.UUID, receipt string) (subscription.Purchase, error) {
 	purchase := subscription.Purchase{ID: userID.String(), ProductID: subscription.ProductID}
-	now := time.Now()
+	now := s.clock.Now()
 	switch receipt {
 	case "dev:active":
 		purchase.Status, purchase.ExpiresAt = openapi.SubscriptionStatusActive, now.AddDate(0, 1, 0)

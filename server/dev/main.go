@@ -11,6 +11,7 @@ import (
 	"os/signal"
 	"syscall"
 
+	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jonboulle/clockwork"
 	"golang.org/x/crypto/bcrypt"
 
@@ -48,24 +49,9 @@ func run(shouldReset bool) error {
 	}
 	defer pool.Close()
 
-	logger := slog.New(slog.NewTextHandler(os.Stdout, nil))
-	dependencies := app.Dependencies{
-		Pool:   pool,
-		Clock:  clockwork.NewRealClock(),
-		Logger: logger,
-		Mailer: logMailer{logger: logger},
-		Stores: map[openapi.StorePlatform]subscription.Store{
-			openapi.StorePlatformAndroid: fakeStore{},
-			openapi.StorePlatformIos:     fakeStore{},
-		},
-		AppleIdentity:       fakeAppleIdentity{},
-		GenerateCode:        func() (string, error) { return signInCode, nil },
-		BcryptCost:          bcrypt.MinCost,
-		RateLimitMultiplier: 1000,
-		SessionSecret:       []byte("development-only-session-secret"),
-	}
+	dependencies := buildDependencies(pool, clockwork.NewRealClock(), slog.New(slog.NewTextHandler(os.Stdout, nil)))
 	if err := seedDatabase(ctx, dependencies); err != nil {
-		return fmt.Errorf("seed database: %w", err)
+		return fmt.Errorf("seed database (the -reset flag recreates it): %w", err)
 	}
 	application, err := app.New(dependencies)
 	if err != nil {
@@ -73,4 +59,22 @@ func run(shouldReset bool) error {
 	}
 	application.Handler = allowCrossOrigin(application.Handler)
 	return application.ListenAndServe(ctx, cmp.Or(os.Getenv("HTTP_ADDRESS"), ":8080"))
+}
+
+func buildDependencies(pool *pgxpool.Pool, clock clockwork.Clock, logger *slog.Logger) app.Dependencies {
+	return app.Dependencies{
+		Pool:   pool,
+		Clock:  clock,
+		Logger: logger,
+		Mailer: logMailer{logger: logger},
+		Stores: map[openapi.StorePlatform]subscription.Store{
+			openapi.StorePlatformAndroid: fakeStore{clock: clock},
+			openapi.StorePlatformIos:     fakeStore{clock: clock},
+		},
+		AppleIdentity:       fakeAppleIdentity{},
+		GenerateCode:        func() (string, error) { return signInCode, nil },
+		BcryptCost:          bcrypt.MinCost,
+		RateLimitMultiplier: 1000,
+		SessionSecret:       []byte("development-only-session-secret"),
+	}
 }

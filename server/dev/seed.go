@@ -13,19 +13,21 @@ import (
 	"avens/server/internal/httpapi"
 )
 
-// The ids of the test logins, which dev/README.md lists.
+// The ids of the test logins, which dev/README.md lists, and of a midwife who only offers slots.
 var (
-	freeUserID    = uuid.MustParse("00000000-0000-4000-8000-000000000001")
-	memberUserID  = uuid.MustParse("00000000-0000-4000-8000-000000000002")
-	lapsedUserID  = uuid.MustParse("00000000-0000-4000-8000-000000000003")
-	midwifeUserID = uuid.MustParse("00000000-0000-4000-8000-000000000004")
+	freeUserID          = uuid.MustParse("00000000-0000-4000-8000-000000000001")
+	memberUserID        = uuid.MustParse("00000000-0000-4000-8000-000000000002")
+	lapsedUserID        = uuid.MustParse("00000000-0000-4000-8000-000000000003")
+	midwifeUserID       = uuid.MustParse("00000000-0000-4000-8000-000000000004")
+	secondMidwifeUserID = uuid.MustParse("00000000-0000-4000-8000-000000000005")
 )
 
 // seeder writes sample data through the domain services, on a clock that it can set to the past.
 type seeder struct {
 	*httpapi.Handlers
-	clock *clockwork.FakeClock
-	now   time.Time
+	clock  *clockwork.FakeClock
+	now    time.Time
+	logger *slog.Logger
 }
 
 func (s seeder) setClock(instant time.Time) {
@@ -37,12 +39,11 @@ func seedDatabase(ctx context.Context, dependencies app.Dependencies) error {
 	now := dependencies.Clock.Now()
 	clock := clockwork.NewFakeClockAt(now)
 	dependencies.Clock = clock
-	dependencies.Mailer = logMailer{logger: slog.New(slog.DiscardHandler)}
 	application, err := app.New(dependencies)
 	if err != nil {
 		return err
 	}
-	s := seeder{Handlers: application.Services, clock: clock, now: now}
+	s := seeder{Handlers: application.Services, clock: clock, now: now, logger: dependencies.Logger}
 
 	var isSeeded bool
 	if err := s.Pool.QueryRow(ctx, `SELECT EXISTS (SELECT FROM users)`).Scan(&isSeeded); err != nil {

@@ -1,7 +1,9 @@
 package main
 
 import (
+	"bytes"
 	"context"
+	_ "embed"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -10,11 +12,13 @@ import (
 )
 
 var (
-	secondMidwifeUserID = uuid.MustParse("00000000-0000-4000-8000-000000000005")
-	parisCentreID       = uuid.MustParse("00000000-0000-4000-8000-0000000000c1")
-	lyonCentreID        = uuid.MustParse("00000000-0000-4000-8000-0000000000c2")
-	bordeauxCentreID    = uuid.MustParse("00000000-0000-4000-8000-0000000000c3")
+	parisCentreID    = uuid.MustParse("00000000-0000-4000-8000-0000000000c1")
+	lyonCentreID     = uuid.MustParse("00000000-0000-4000-8000-0000000000c2")
+	bordeauxCentreID = uuid.MustParse("00000000-0000-4000-8000-0000000000c3")
 )
+
+//go:embed ultrasound_report.pdf
+var ultrasoundReport []byte
 
 func (s seeder) seedCare(ctx context.Context) error {
 	_, err := s.Pool.Exec(ctx, `
@@ -26,9 +30,6 @@ func (s seeder) seedCare(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("create centres: %w", err)
 	}
-	if err := s.createCareUser(ctx, secondMidwifeUserID, "nadia@avens.test", openapi.RoleMidwife, "Nadia Benali", 37); err != nil {
-		return err
-	}
 	if err := s.seedMemberCare(ctx); err != nil {
 		return fmt.Errorf("seed member's care: %w", err)
 	}
@@ -38,16 +39,6 @@ func (s seeder) seedCare(ctx context.Context) error {
 	// The sample bookings would otherwise fill the log with mail.
 	_, err = s.Pool.Exec(ctx, `DELETE FROM booking_notices`)
 	return err
-}
-
-func (s seeder) createCareUser(ctx context.Context, userID uuid.UUID, email string, role openapi.Role, displayName string, age int) error {
-	_, err := s.Pool.Exec(ctx, `
-		INSERT INTO users (id, email, role, display_name, birth_year, country, consent_at, created_at)
-		VALUES ($1, $2, $3, $4, $5, 'FR', $6, $6)`, userID, email, role, displayName, s.now.Year()-age, s.now.AddDate(0, -3, 0))
-	if err != nil {
-		return fmt.Errorf("create %s: %w", email, err)
-	}
-	return nil
 }
 
 func (s seeder) seedMemberCare(ctx context.Context) error {
@@ -65,14 +56,37 @@ func (s seeder) seedMemberCare(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	const updateExam = `UPDATE exams SET status = $3, date = $4, place = $5, result_note = $6 WHERE user_id = $1 AND type = $2`
-	_, err = s.Pool.Exec(ctx, updateExam, memberUserID, openapi.ExamTypeUltrasound, openapi.ExamStatusReviewed,
-		s.now.AddDate(0, 0, -24), "Imagerie Voltaire, Paris",
-		"A 28 mm cyst on the left ovary, possibly an endometrioma. Uterus and right ovary look normal. MRI advised.")
+	return s.seedMemberExams(ctx)
+}
+
+// seedMemberExams fills in the two exams that the member's referral planned.
+func (s seeder) seedMemberExams(ctx context.Context) error {
+	const place = "Imagerie Voltaire, Paris"
+	inputByType := map[openapi.ExamType]openapi.ExamInput{
+		openapi.ExamTypeUltrasound: {
+			Type: openapi.ExamTypeUltrasound, Status: openapi.ExamStatusReviewed,
+			Date: new(buildCalendarDate(s.now.AddDate(0, 0, -24))), Place: new(place),
+			ResultNote: new("A 28 mm cyst on the left ovary, possibly an endometrioma. Uterus and right ovary look normal. MRI advised."),
+		},
+		openapi.ExamTypeMri: {
+			Type: openapi.ExamTypeMri, Status: openapi.ExamStatusPlanned,
+			Date: new(buildCalendarDate(s.now.AddDate(0, 0, 12))), Place: new(place),
+		},
+	}
+	exams, err := s.Exam.ListExams(ctx, memberUserID)
 	if err != nil {
 		return err
 	}
-	_, err = s.Pool.Exec(ctx, updateExam, memberUserID, openapi.ExamTypeMri, openapi.ExamStatusPlanned,
-		s.now.AddDate(0, 0, 12), "Imagerie Voltaire, Paris", nil)
-	return err
+	for _, exam := range exams {
+		if _, err := s.Exam.SaveExam(ctx, memberUserID, exam.ID, inputByType[exam.Type]); err != nil {
+			return err
+		}
+		if exam.Type != openapi.ExamTypeUltrasound {
+			continue
+		}
+		if _, err := s.Exam.SaveAttachment(ctx, memberUserID, exam.ID, "Pelvic ultrasound.pdf", bytes.NewReader(ultrasoundReport)); err != nil {
+			return err
+		}
+	}
+	return nil
 }

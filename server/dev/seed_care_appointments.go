@@ -62,7 +62,7 @@ var samplePatients = []struct {
 func (s seeder) seedMidwifeDay(ctx context.Context) error {
 	for _, patient := range samplePatients {
 		patientID := uuid.New()
-		if err := s.createCareUser(ctx, patientID, patient.email, openapi.RolePatient, patient.displayName, patient.age); err != nil {
+		if err := s.createAccount(ctx, sampleAccount{patientID, patient.email, openapi.RolePatient, patient.displayName, patient.age, "FR"}); err != nil {
 			return err
 		}
 		s.setClock(s.now.AddDate(0, 0, -10))

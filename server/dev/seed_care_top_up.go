@@ -23,6 +23,16 @@ const (
 )
 
 func (s seeder) topUpCare(ctx context.Context) error {
+	userIDs := []uuid.UUID{memberUserID, midwifeUserID, secondMidwifeUserID}
+	var liveCount int
+	err := s.Pool.QueryRow(ctx, `SELECT count(*) FROM users WHERE id = ANY($1) AND deletion_requested_at IS NULL`, userIDs).Scan(&liveCount)
+	if err != nil {
+		return fmt.Errorf("count test logins: %w", err)
+	}
+	if liveCount < len(userIDs) {
+		s.logger.WarnContext(ctx, "slots and appointments are not topped up, because a test login was deleted; the -reset flag restores it")
+		return nil
+	}
 	if err := pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error { return s.topUpJoinableAppointment(ctx, tx) }); err != nil {
 		return fmt.Errorf("top up joinable appointment: %w", err)
 	}
