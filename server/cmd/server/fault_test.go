@@ -178,7 +178,7 @@ func TestRetryResumesHoldOfKilledProcess(t *testing.T) {
 	assert.Equal(t, openapi.AppointmentStatusBooked, actual.Status)
 }
 
-func TestProcessServesRequestsAndEventsAgainAfterConnectionsAreCut(t *testing.T) {
+func TestProcessDeliversEventsAgainAfterConnectionsAreCut(t *testing.T) {
 	t.Parallel()
 	c := startCluster(t)
 	midwife := c.healthy.CreateMidwife(t).UseReplica(c.process.Server)

@@ -89,7 +89,7 @@ func New(dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
-	allJobs := slices.Concat(limiter.ListJobs(), services.Auth.ListJobs(), services.AppleAuth.ListJobs(),
+	allJobs := slices.Concat(limiter.ListJobs(), services.Hub.ListJobs(), services.Auth.ListJobs(), services.AppleAuth.ListJobs(),
 		services.Subscription.ListJobs(), services.Booking.ListJobs(), services.Call.ListJobs(), services.Deletion.ListJobs())
 	return &App{Services: services, Jobs: allJobs, Handler: handler, logger: logger}, nil
 }

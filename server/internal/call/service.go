@@ -48,9 +48,6 @@ func (s *Service) ListJobs() []jobs.Job {
 	return []jobs.Job{
 		{Name: "announce_call_windows", Schedule: "@every 15s", Run: s.announceCallWindows},
 		{Name: "delete_expired_calls", Schedule: "@hourly", Run: s.deleteExpiredCalls},
-		{Name: "delete_undelivered_events", Schedule: "@every 1m", Run: func(ctx context.Context) error {
-			return realtime.DeleteUndeliveredEvents(ctx, s.Pool)
-		}},
 	}
 }
 

@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jonboulle/clockwork"
 
+	"avens/server/internal/jobs"
 	"avens/server/internal/openapi"
 	"avens/server/internal/problem"
 )
@@ -34,6 +35,11 @@ type Hub struct {
 // NewHub returns a hub without sockets.
 func NewHub(pool *pgxpool.Pool, clock clockwork.Clock, logger *slog.Logger) *Hub {
 	return &Hub{pool: pool, clock: clock, logger: logger, ready: make(chan struct{}), socketsByUser: map[uuid.UUID][]*Socket{}}
+}
+
+// ListJobs returns the package's periodic work.
+func (h *Hub) ListJobs() []jobs.Job {
+	return []jobs.Job{{Name: "delete_undelivered_events", Schedule: "@every 1m", Run: h.deleteUndeliveredEvents}}
 }
 
 func (h *Hub) registerSocket(socket *Socket) error {

@@ -60,9 +60,9 @@ func PublishToSocket(ctx context.Context, db postgres.Querier, event openapi.Ser
 	})
 }
 
-// DeleteUndeliveredEvents removes what PublishToSocket stored for sockets that had closed.
-func DeleteUndeliveredEvents(ctx context.Context, db postgres.Querier) error {
-	_, err := db.Exec(ctx, `DELETE FROM socket_events WHERE created_at < now() - interval '1 minute'`)
+// deleteUndeliveredEvents removes what PublishToSocket stored for sockets that had closed.
+func (h *Hub) deleteUndeliveredEvents(ctx context.Context) error {
+	_, err := h.pool.Exec(ctx, `DELETE FROM socket_events WHERE created_at < now() - interval '1 minute'`)
 	return err
 }
 

@@ -13,7 +13,7 @@ import (
 )
 
 const (
-	// sendQueueLength exceeds the burst of one transaction, such as publishing a week of slots.
+	// sendQueueLength exceeds the burst of one transaction, such as cancelling a midwife's appointments.
 	sendQueueLength = 512
 	writeTimeout    = 10 * time.Second
 	closeTimeout    = time.Second

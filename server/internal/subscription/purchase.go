@@ -59,14 +59,11 @@ func checkBuyer(ctx context.Context, tx pgx.Tx, userID, buyerID uuid.UUID) error
 	return nil
 }
 
-// releaseFromPreviousOwners frees a superseded purchase, and this purchase if its owner is deleted
-// or userID is its buyer. Apple reuses the ID when one Apple account subscribes again, also for
-// another user.
+// releaseFromPreviousOwners frees a superseded purchase, and this purchase if userID is its buyer.
+// Apple reuses the ID when one Apple account subscribes again, also for another user.
 func releaseFromPreviousOwners(ctx context.Context, tx pgx.Tx, userID uuid.UUID, verified verifiedPurchase) error {
 	_, err := tx.Exec(ctx, releaseStatement+`
-		FROM users u
-		WHERE u.id = user_id AND user_id <> $2 AND platform = $3
-			AND (purchase_id = $4 OR (purchase_id = $5 AND ($6 OR u.deletion_requested_at IS NOT NULL)))`,
+		WHERE user_id <> $2 AND platform = $3 AND (purchase_id = $4 OR (purchase_id = $5 AND $6))`,
 		verified.VerifiedAt, userID, verified.Platform, verified.ReplacedID, verified.ID, verified.BuyerID == userID)
 	if err != nil {
 		return fmt.Errorf("release purchase from previous owners: %w", err)
