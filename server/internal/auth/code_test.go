@@ -47,6 +47,17 @@ func TestSignInNormalizesAddress(t *testing.T) {
 	assert.Equal(t, expected.ID, actual.ID)
 }
 
+func TestRequestCodeDoesNotRevealKnownAddress(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	expected := requestCode(t, server, "unknown@example.com")
+
+	actual := requestCode(t, server, server.CreatePatient(t).Email)
+
+	assert.Equal(t, expected.Status, actual.Status)
+	assert.Equal(t, expected.Body, actual.Body)
+}
+
 func TestRequestCodeRejectsMalformedAddress(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

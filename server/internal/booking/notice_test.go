@@ -104,3 +104,13 @@ func TestFailedNoticeIsRetried(t *testing.T) {
 
 	assert.Equal(t, []string{"You have a new appointment"}, f.deliverNotices(t, f.midwife))
 }
+
+func TestNoticeIsDiscardedAfterOneDay(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.bookAppointment(t)
+
+	f.server.Clock.Advance(24*time.Hour + time.Second)
+
+	assert.Empty(t, f.deliverNotices(t, f.midwife))
+}

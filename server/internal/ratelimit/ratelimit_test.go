@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -49,4 +50,15 @@ func TestAddressesShareLimitOnlyWithinIPv6Network(t *testing.T) {
 
 		assert.Equal(t, expected, actual, addressFormat)
 	}
+}
+
+func TestJobDeletesOnlyEndedWindows(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.RequestCode(t, "maya@example.com")
+	server.Clock.Advance(time.Hour)
+
+	server.RunJob(t, "delete_ended_rate_windows")
+
+	assert.Equal(t, 1, server.CountRows(t, "rate_limits"), "the daily window remains")
 }
