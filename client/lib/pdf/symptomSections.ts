@@ -8,7 +8,7 @@ import {
   listTrendStats,
   NO_VALUE,
 } from '@/lib/summary/figureText';
-import { formatCount } from '@/lib/text/formatCount';
+import { formatCount, selectNoun } from '@/lib/text/formatCount';
 import { TREND_DAY_COUNT } from '@/lib/trends/figures';
 import { compareSymptomShares } from '@/lib/trends/symptomComparison';
 import type { SymptomCount, SymptomShare } from '@/lib/trends/symptoms';
@@ -68,7 +68,11 @@ export function renderPainOverview({ summary: { trends } }: PdfContext): Markup 
   return renderSection(title, dateRange, [
     renderStats([
       ...listTrendStats(trends),
-      { value: String(loggedDayCount), label: 'Days logged', caption: `Out of ${TREND_DAY_COUNT}` },
+      {
+        value: String(loggedDayCount),
+        label: `${selectNoun(loggedDayCount, 'Day')} logged`,
+        caption: `Out of ${TREND_DAY_COUNT}`,
+      },
     ]),
     painSeries.hasEnoughData && renderPainChart(painSeries.value),
     html`<p class="spaced">${describePainSeries(trends)}</p>`,

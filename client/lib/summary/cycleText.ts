@@ -1,6 +1,6 @@
 import type { CycleSummary } from '@/lib/cycle/summary';
 import { formatDate } from '@/lib/date/formatDate';
-import { formatCount } from '@/lib/text/formatCount';
+import { formatCount, selectNoun } from '@/lib/text/formatCount';
 
 import { NO_VALUE, type Stat } from './figureText';
 
@@ -30,12 +30,12 @@ export function listCycleStats({ typical, recent, cycleCount, history }: CycleSu
         : getCaption((typical ?? recent)?.cycleCount),
     },
     {
-      label: 'Days per period',
+      label: `${selectNoun(recent?.periodLength ?? 0, 'Day')} per period`,
       value: recent ? String(recent.periodLength) : NO_VALUE,
       caption: getCaption(recent?.cycleCount),
     },
     {
-      label: cycleCount === 1 ? 'Cycle recorded' : 'Cycles recorded',
+      label: `${selectNoun(cycleCount, 'Cycle')} recorded`,
       value: String(cycleCount),
       caption: firstDate
         ? `Since ${formatDate(firstDate, 'shortMonth')} ${firstDate.slice(0, 'YYYY'.length)}`

@@ -1,5 +1,5 @@
 import { formatDate } from '@/lib/date/formatDate';
-import { formatCount } from '@/lib/text/formatCount';
+import { formatCount, selectNoun } from '@/lib/text/formatCount';
 import { type Figure, MAX_PAIN, MIN_SEVERE_PAIN, TREND_DAY_COUNT } from '@/lib/trends/figures';
 import type { PainPoint, Trends } from '@/lib/trends/trends';
 
@@ -47,9 +47,15 @@ export function describeTrendRange({ isCurrent, endDate }: Trends): string {
     : `${TREND_DAY_COUNT} days to ${formatDate(endDate, 'short')}`;
 }
 
+/** Its label is "Day" or "Days", followed by `qualifier`. */
+function createDayCountStat(qualifier: string, figure: Figure<number>): Stat {
+  const dayCount = figure.hasEnoughData ? figure.value : 0;
+  return createStat(`${selectNoun(dayCount, 'Day')} ${qualifier}`, figure);
+}
+
 /** `activityImpact` is often skipped, so the caption relates its days to all logged days. */
 function createMissedDaysStat({ missedDays, loggedDayCount }: Trends): Stat {
-  const stat = createStat('Days of plans missed', missedDays);
+  const stat = createDayCountStat('of plans missed', missedDays);
   if (!missedDays.hasEnoughData || missedDays.loggedDayCount === loggedDayCount) return stat;
   return { ...stat, caption: `Answered on ${missedDays.loggedDayCount} of ${loggedDayCount} days` };
 }
@@ -63,7 +69,7 @@ export function listTrendStats(trends: Trends): Stat[] {
       ]
     : [
         createStat('Average pain', trends.otherPain, formatAverage),
-        createStat(`Days with pain ${MIN_SEVERE_PAIN}–${MAX_PAIN}`, trends.severeDays),
+        createDayCountStat(`with pain ${MIN_SEVERE_PAIN}–${MAX_PAIN}`, trends.severeDays),
       ];
   return [...painStats, createMissedDaysStat(trends)];
 }

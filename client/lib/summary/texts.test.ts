@@ -88,6 +88,14 @@ test('missed plans state how many of the logged days have an answer', () => {
   expect(actual).toMatchObject({ value: '2', caption: 'Answered on 2 of 7 days' });
 });
 
+test('a count of one day has a singular label', () => {
+  const cycleDays = [{ date: '2027-03-01', pain: 8, activityImpact: 'missed' }];
+
+  const actual = listTrendStats(calculateTrends(cycleDays, TODAY)).map(({ label }) => label);
+
+  expect(actual).toEqual(['Average pain', 'Day with pain 7–10', 'Day of plans missed']);
+});
+
 test('pain logged only outside a period is not called the average', () => {
   const cycleDays = [
     ...createPeriodDays([], '2027-03-01'),

@@ -17,6 +17,7 @@ import { buildAgenda } from '@/lib/consultation/agenda';
 import { formatDate } from '@/lib/date/formatDate';
 import { buildDaySchedule, type Schedule } from '@/lib/schedule/daySchedule';
 import { getWeek } from '@/lib/schedule/week';
+import { selectNoun } from '@/lib/text/formatCount';
 import type { Appointment, CalendarDate } from '@/services/api/generated';
 
 import { ConsultationRow } from './ConsultationRow';
@@ -52,7 +53,7 @@ function TodayAgenda({ schedule, today }: { schedule: Schedule; today: CalendarD
         stats={[
           { value: String(appointments.length), label: 'Booked' },
           { value: String(completedCount), label: 'Done' },
-          { value: String(openSlots.length), label: 'Open slots' },
+          { value: String(openSlots.length), label: selectNoun(openSlots.length, 'Open slot') },
         ]}
       />
       {agenda.current.map((appointment, index) => (

@@ -5,7 +5,7 @@ import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useIsCompact } from '@/components/useIsCompact';
 import { SPACING } from '@/constants/theme';
-import { formatCount } from '@/lib/text/formatCount';
+import { formatCount, selectNoun } from '@/lib/text/formatCount';
 import type { Badge } from '@/services/api/generated';
 
 import { BadgeArtwork } from './BadgeArtwork';
@@ -24,7 +24,7 @@ export function PointsCard({ points, badges }: { points: number; badges: Badge[]
             {points}
           </Text>
           <Text variant="caption" color="onHeroSecondary">
-            {points === 1 ? 'point' : 'points'}
+            {selectNoun(points, 'point')}
             {separator}
             {earnedCount} of {formatCount(badges.length, 'badge')}
           </Text>

@@ -12,7 +12,7 @@ import { useAnnouncement } from '@/components/useAnnouncement';
 import { useIsCompact } from '@/components/useIsCompact';
 import { PETAL_ANGLES } from '@/constants/flower';
 import { SPACING } from '@/constants/theme';
-import { formatCount } from '@/lib/text/formatCount';
+import { formatCount, selectNoun } from '@/lib/text/formatCount';
 import type { QuizAttempt } from '@/services/api/generated';
 
 import { BadgeList } from './BadgeList';
@@ -71,7 +71,7 @@ export function QuizResultPage({
           subtitle="Only your best attempt counts"
         />
       </ListCard>
-      <BadgeList title={newBadges.length === 1 ? 'New badge' : 'New badges'} badges={newBadges} />
+      <BadgeList title={selectNoun(newBadges.length, 'New badge')} badges={newBadges} />
     </Screen>
   );
 }
