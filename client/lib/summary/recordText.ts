@@ -10,7 +10,9 @@ const MAX_NAMED_TREATMENT_COUNT = 2;
 export function describeAppointments(appointments: Appointment[], now: number): string {
   const { upcoming, past } = splitAppointments(appointments, now);
   if (upcoming[0]) return `Next: ${formatStartDay(upcoming[0], now)}`;
-  return past.length > 0 ? `None upcoming, ${past.length} earlier` : 'None yet';
+  if (past.length === 0) return 'None yet';
+  const earlierCount = past.filter(({ status }) => status !== 'cancelled').length;
+  return earlierCount > 0 ? `None upcoming, ${earlierCount} earlier` : 'None upcoming';
 }
 
 /** "1 planned, 1 reviewed". */

@@ -113,10 +113,10 @@ test('a list of treatments names two and counts the rest', () => {
   expect(describeTreatments(treatments)).toBe('Dienogest, Ibuprofen and 1 more');
 });
 
-test('a cancelled appointment is not the next one', () => {
+test('a cancelled appointment is neither the next one nor an earlier one', () => {
   const appointments = [
     createAppointment({ status: 'cancelled', startsAt: '2027-04-01T10:00:00Z' }),
   ];
 
-  expect(describeAppointments(appointments, Date.parse(TODAY))).toMatch(/^None upcoming/);
+  expect(describeAppointments(appointments, Date.parse(TODAY))).toBe('None upcoming');
 });
