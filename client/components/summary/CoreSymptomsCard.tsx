@@ -7,7 +7,7 @@ import type { AnswerDetail } from '@/services/api/generated';
 export function CoreSymptomsCard({ answers }: { answers: AnswerDetail[] }) {
   return (
     <ChartCard
-      title="Key symptoms reported"
+      title="Core symptoms reported"
       footnote={
         answers.length === 0
           ? 'None in these answers. That does not rule out endometriosis.'

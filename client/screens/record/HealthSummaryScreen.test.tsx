@@ -23,13 +23,13 @@ async function openExams(exams: Exam[], routes?: Routes) {
 
 beforeEach(() => setDeviceTime('2027-01-21T12:00:00Z'));
 
-test('the overview lists the key symptoms', async () => {
+test('the overview lists the core symptoms', async () => {
   await renderSummary({ results: [createResult()] });
 
-  expect(await screen.findByLabelText('Key symptoms reported')).toHaveTextContent(/Period pain/);
+  expect(await screen.findByLabelText('Core symptoms reported')).toHaveTextContent(/Period pain/);
 });
 
-test('a result without key symptoms does not reassure', async () => {
+test('a result without core symptoms does not reassure', async () => {
   await renderSummary({ results: [createResult({ band: 'low', answerDetails: [] })] });
 
   expect(await screen.findByText(/does not rule out endometriosis/)).toBeVisible();
@@ -125,10 +125,10 @@ test('a failed summary offers a retry', async () => {
 
 test('the summary is readable after an offline launch', async () => {
   const { relaunchApp } = await renderSummary({ results: [createResult()] });
-  await screen.findByText('Key symptoms reported');
+  await screen.findByText('Core symptoms reported');
   await setOnline(false);
 
   await relaunchApp();
 
-  expect(await screen.findByText('Key symptoms reported')).toBeVisible();
+  expect(await screen.findByText('Core symptoms reported')).toBeVisible();
 });

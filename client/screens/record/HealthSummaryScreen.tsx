@@ -25,8 +25,8 @@ export function HealthSummaryScreen({ navigation }: ScreenProps<'HealthSummary'>
       <Banner
         tone="success"
         icon="eye"
-        title="What your midwife will see"
-        message="once you book. Your day notes stay private."
+        title="Shared only with a midwife you book."
+        message="Your day notes stay private."
         action={{
           label: 'Who has read my record',
           onPress: () => navigation.navigate('RecordAccesses'),

@@ -27,7 +27,7 @@ export function RecordSections({ record }: { record: HealthRecord }) {
           icon="file-text"
           tone="success"
           title="Health summary"
-          subtitle="What your midwife will see"
+          subtitle="What a midwife sees"
           onPress={() => navigation.navigate('HealthSummary')}
         />
 
