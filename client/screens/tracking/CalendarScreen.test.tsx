@@ -47,6 +47,14 @@ describe('states', () => {
     expect(await findButton('Monday, March 1, flow medium')).toBeEnabled();
   });
 
+  test('a renewal that could not be checked is not called ended', async () => {
+    await renderCalendar({
+      subscription: { ...SUBSCRIPTIONS.active, entitledUntil: '2027-03-17T00:00:00Z' },
+    });
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^Renewal not confirmed/);
+  });
+
   test('the empty calendar offers an import', async () => {
     await renderCalendar();
 

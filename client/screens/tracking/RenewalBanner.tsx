@@ -6,9 +6,20 @@ import { useIsEntitled, useSubscriptionQuery } from '@/hooks/useSubscription';
 /** Renders nothing while she is entitled or her status is unknown. */
 export function RenewalBanner() {
   const navigation = useNavigation();
-  const { data: subscription } = useSubscriptionQuery();
+  const { data: subscription, refetch } = useSubscriptionQuery();
   const isEntitled = useIsEntitled();
   if (isEntitled || !subscription) return null;
+  if (subscription.status === 'active' || subscription.status === 'grace') {
+    return (
+      <Banner
+        tone="neutral"
+        icon="lock"
+        title="Renewal not confirmed."
+        message="Connect to the internet to keep logging."
+        action={{ label: 'Check again', onPress: () => void refetch() }}
+      />
+    );
+  }
   return (
     <Banner
       tone="neutral"
