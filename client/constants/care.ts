@@ -34,8 +34,14 @@ export const EXAM_TYPE_LABELS: Record<ExamType, string> = {
 
 export const EXAM_TYPE_ICONS = { ultrasound: 'radio', mri: 'disc', other: 'clipboard' } as const;
 
-export const EXAM_STATUS_TAGS: Record<ExamStatus, StatusTag> = {
-  planned: { label: 'Planned', tone: 'warning' },
-  done: { label: 'Done', tone: 'neutral' },
-  reviewed: { label: 'Reviewed', tone: 'success' },
+export const EXAM_STATUS_LABELS: Record<ExamStatus, string> = {
+  planned: 'Planned',
+  done: 'Done',
+  reviewed: 'Reviewed',
+};
+
+export const EXAM_STATUS_TONES: Record<ExamStatus, Tone> = {
+  planned: 'warning',
+  done: 'neutral',
+  reviewed: 'success',
 };

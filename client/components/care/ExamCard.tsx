@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Touchable } from '@/components/Touchable';
-import { EXAM_STATUS_TAGS, EXAM_TYPE_ICONS, EXAM_TYPE_LABELS } from '@/constants/care';
+import {
+  EXAM_STATUS_LABELS,
+  EXAM_STATUS_TONES,
+  EXAM_TYPE_ICONS,
+  EXAM_TYPE_LABELS,
+} from '@/constants/care';
 import { formatDate } from '@/lib/date/formatDate';
 import type { Exam } from '@/services/api/generated';
 
@@ -29,7 +34,7 @@ export function ExamCard({ exam, onPress, children }: ExamCardProps) {
         icon={EXAM_TYPE_ICONS[exam.type]}
         title={EXAM_TYPE_LABELS[exam.type]}
         subtitle={exam.place ? `${dateText} · ${exam.place}` : dateText}
-        tag={EXAM_STATUS_TAGS[exam.status]}
+        tag={{ label: EXAM_STATUS_LABELS[exam.status], tone: EXAM_STATUS_TONES[exam.status] }}
       />
       {exam.referral && (
         <ReferralCard

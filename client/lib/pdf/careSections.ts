@@ -1,6 +1,6 @@
 import {
   APPOINTMENT_STATUS_TAGS,
-  EXAM_STATUS_TAGS,
+  EXAM_STATUS_LABELS,
   EXAM_TYPE_LABELS,
   MODE_LABELS,
 } from '@/constants/care';
@@ -33,7 +33,7 @@ export function renderExams({ record: { exams } }: PdfContext): Content {
     'Results as entered by the patient',
     exams.map(({ date, type, status, place, resultNote }) => [
       date ? formatDate(date, 'short') : 'No date',
-      renderTitledText(EXAM_TYPE_LABELS[type], joinParts([EXAM_STATUS_TAGS[status].label, place])),
+      renderTitledText(EXAM_TYPE_LABELS[type], joinParts([EXAM_STATUS_LABELS[status], place])),
       resultNote ? renderTypedText(resultNote) : html`<p class="muted">No result recorded</p>`,
     ]),
   );

@@ -1,4 +1,4 @@
-import { EXAM_STATUS_TAGS } from '@/constants/care';
+import { EXAM_STATUS_LABELS } from '@/constants/care';
 import { TREATMENT_SCHEDULE_LABELS } from '@/constants/tracking';
 import { splitAppointments } from '@/lib/booking/appointments';
 import { formatStartDay } from '@/lib/booking/formatAppointment';
@@ -17,7 +17,7 @@ export function describeAppointments(appointments: Appointment[], now: number): 
 
 /** "1 planned, 1 reviewed". */
 export function describeExams(exams: readonly Exam[]): string {
-  const countTexts = Object.entries(EXAM_STATUS_TAGS).flatMap(([status, { label }]) => {
+  const countTexts = Object.entries(EXAM_STATUS_LABELS).flatMap(([status, label]) => {
     const examCount = exams.filter((exam) => exam.status === status).length;
     return examCount > 0 ? `${examCount} ${label.toLowerCase()}` : [];
   });

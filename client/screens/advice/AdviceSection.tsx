@@ -7,6 +7,7 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { useAdviceQuery, useMarkAdviceOpenedMutation } from '@/hooks/useAdvice';
+import { useOpenQuestionnaire } from '@/hooks/useQuestionnaire';
 import { useResultsQuery } from '@/hooks/useResults';
 import { useUser } from '@/hooks/useUser';
 import { hasUnreadAdvice } from '@/lib/screening/results';
@@ -36,7 +37,7 @@ export function AdviceSection() {
 }
 
 function AdviceList({ advice: { kind, band, items } }: { advice: Advice }) {
-  const navigation = useNavigation();
+  const openQuestionnaire = useOpenQuestionnaire();
   const isFocused = useIsFocused();
   const isUnread = hasUnreadAdvice(useResultsQuery().data ?? [], useUser().adviceOpenedAt);
   const { mutate: markOpened } = useMarkAdviceOpenedMutation();
@@ -53,7 +54,7 @@ function AdviceList({ advice: { kind, band, items } }: { advice: Advice }) {
         message="Take the free one-minute test and we will pick what matters for your answers."
         action={{
           label: 'Take the wellness test',
-          onPress: () => navigation.navigate('Questionnaire', { kind: 'wellness' }),
+          onPress: () => openQuestionnaire('wellness'),
         }}
       />
     );

@@ -1,10 +1,10 @@
-import { Chip } from '@/components/Chip';
+import { ChipRadioGroup } from '@/components/ChipRadioGroup';
 import { DateTimeField } from '@/components/DateTimeField';
 import { Field } from '@/components/Field';
 import { Column, Row } from '@/components/Layout';
 import { TextField } from '@/components/TextField';
 import { TextLink } from '@/components/TextLink';
-import { EXAM_STATUS_TAGS, EXAM_TYPE_LABELS } from '@/constants/care';
+import { EXAM_STATUS_LABELS, EXAM_TYPE_LABELS } from '@/constants/care';
 import { useToday } from '@/hooks/useClock';
 import { useServices } from '@/hooks/useServices';
 import type { ExamInput, ExamStatus } from '@/services/api/generated';
@@ -32,32 +32,22 @@ export function ExamFields({ form, isDateValid, onChange }: ExamFieldsProps) {
   return (
     <Column gap="xl">
       <Field label="Type">
-        <Row wrap gap="sm" role="radiogroup" aria-label="Type">
-          {ExamTypeSchema.enum.map((type) => (
-            <Chip
-              key={type}
-              role="radio"
-              label={EXAM_TYPE_LABELS[type]}
-              isSelected={type === form.type}
-              style={{ flexGrow: 1 }}
-              onPress={() => onChange({ type })}
-            />
-          ))}
-        </Row>
+        <ChipRadioGroup
+          accessibilityLabel="Type"
+          options={ExamTypeSchema.enum}
+          labels={EXAM_TYPE_LABELS}
+          value={form.type}
+          onPress={(type) => onChange({ type })}
+        />
       </Field>
       <Field label="Status" hint={STATUS_HINTS[form.status]}>
-        <Row wrap gap="sm" role="radiogroup" aria-label="Status">
-          {ExamStatusSchema.enum.map((status) => (
-            <Chip
-              key={status}
-              role="radio"
-              label={EXAM_STATUS_TAGS[status].label}
-              isSelected={status === form.status}
-              style={{ flexGrow: 1 }}
-              onPress={() => onChange({ status })}
-            />
-          ))}
-        </Row>
+        <ChipRadioGroup
+          accessibilityLabel="Status"
+          options={ExamStatusSchema.enum}
+          labels={EXAM_STATUS_LABELS}
+          value={form.status}
+          onPress={(status) => onChange({ status })}
+        />
       </Field>
       <Column gap="md">
         <DateTimeField

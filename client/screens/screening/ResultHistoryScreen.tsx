@@ -4,11 +4,13 @@ import { ListCard } from '@/components/ListCard';
 import { ScreenQueryBoundary } from '@/components/QueryBoundary';
 import { ListScreen } from '@/components/Screen';
 import { ResultRow } from '@/components/summary/ResultRow';
+import { useOpenQuestionnaire } from '@/hooks/useQuestionnaire';
 import { useResultsQuery } from '@/hooks/useResults';
 import type { ScreenProps } from '@/navigation/types';
 
 export function ResultHistoryScreen({ navigation }: ScreenProps<'ResultHistory'>) {
   const resultsQuery = useResultsQuery();
+  const openQuestionnaire = useOpenQuestionnaire();
   return (
     <ScreenQueryBoundary query={resultsQuery} skeleton={[76, 76, 76]}>
       {(results) => (
@@ -31,7 +33,7 @@ export function ResultHistoryScreen({ navigation }: ScreenProps<'ResultHistory'>
               message="The free wellness test takes about a minute."
               action={{
                 label: 'Take the wellness test',
-                onPress: () => navigation.navigate('Questionnaire', { kind: 'wellness' }),
+                onPress: () => openQuestionnaire('wellness'),
               }}
             />
           }
