@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -9,23 +7,16 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
-import { BUTTON_HEIGHT, RADII, SCREEN_PADDING, SPACING } from '@/constants/theme';
+import { BUTTON_HEIGHT, SCREEN_PADDING, SPACING } from '@/constants/theme';
 
+import { type FrameProps, ScreenFrame } from './ScreenFrame';
 import { useColors } from './useColors';
-import { type ScrollEdges, useScrollEdges } from './useScrollEdges';
-
-interface FrameProps {
-  /** What already covers a safe-area edge: a native header (top), the tab bar (bottom) or nothing. */
-  chrome?: 'header' | 'tabBar' | 'none';
-  background?: 'background' | 'heroBackground' | 'surface';
-  /** Fixed above the scrolling content. */
-  header?: ReactNode;
-  /** Fixed below the scrolling content, and kept above the keyboard. */
-  footer?: ReactNode;
-}
+import { useScrollEdges } from './useScrollEdges';
 
 interface ScreenProps extends FrameProps {
   onRefresh?: () => Promise<unknown>;
@@ -51,10 +42,12 @@ export function Screen({
   ...frameProps
 }: ScrollScreenProps) {
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const refreshControl = useRefreshControl(onRefresh);
   const { edges, scrollProps } = useScrollEdges();
   return (
-    <Frame
+    <ScreenFrame
+      scrollRef={scrollRef}
       {...frameProps}
       edges={edges}
       footer={isFooterInline ? null : footer}
@@ -62,6 +55,7 @@ export function Screen({
     >
       <KeyboardAwareScrollView
         key={contentKey}
+        ref={scrollRef}
         bottomOffset={(isFooterInline ? BUTTON_HEIGHT : footerHeight) + SPACING.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
@@ -71,7 +65,7 @@ export function Screen({
         {children}
         {isFooterInline && <View style={styles.inlineFooter}>{footer}</View>}
       </KeyboardAwareScrollView>
-    </Frame>
+    </ScreenFrame>
   );
 }
 
@@ -84,11 +78,20 @@ export function ListScreen<Item>({
   onRefresh,
   ...listProps
 }: ScreenProps & Omit<FlatListProps<Item>, 'onRefresh'>) {
+  const scrollRef = useRef<FlatList<Item>>(null);
   const refreshControl = useRefreshControl(onRefresh);
   const { edges, scrollProps } = useScrollEdges();
   return (
-    <Frame chrome={chrome} background={background} header={header} footer={footer} edges={edges}>
+    <ScreenFrame
+      scrollRef={scrollRef}
+      chrome={chrome}
+      background={background}
+      header={header}
+      footer={footer}
+      edges={edges}
+    >
       <FlatList
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
@@ -96,71 +99,8 @@ export function ListScreen<Item>({
         {...scrollProps}
         {...listProps}
       />
-    </Frame>
+    </ScreenFrame>
   );
-}
-
-function Frame({
-  chrome = 'header',
-  background = 'background',
-  header,
-  footer,
-  edges,
-  hasFooterSheet,
-  onFooterResize,
-  children,
-}: FrameProps & {
-  children: ReactNode;
-  edges: ScrollEdges;
-  hasFooterSheet?: boolean;
-  onFooterResize?: (height: number) => void;
-}) {
-  const colors = useColors();
-  const backgroundColor = colors[background];
-  const edgeColor = background === 'heroBackground' ? colors.onHeroMuted : colors.border;
-  const insets = useSafeAreaInsets();
-  const paddingTop = chrome === 'header' ? 0 : insets.top;
-  const paddingBottom = chrome === 'tabBar' ? 0 : insets.bottom;
-  return (
-    <View
-      style={{
-        flex: 1,
-        backgroundColor,
-        paddingTop,
-        paddingBottom: hasFooterSheet ? 0 : paddingBottom,
-      }}
-    >
-      {background === 'heroBackground' && <HeroStatusBar />}
-      {header ? <View style={styles.header}>{header}</View> : null}
-      <View style={[styles.topEdge, edges.isScrolled && { backgroundColor: edgeColor }]} />
-      {children}
-      {footer ? (
-        <KeyboardStickyView
-          offset={{ opened: paddingBottom }}
-          onLayout={({ nativeEvent }) => onFooterResize?.(nativeEvent.layout.height)}
-          style={[
-            styles.footer,
-            hasFooterSheet
-              ? [
-                  styles.footerSheet,
-                  { backgroundColor: colors.surface, paddingBottom: paddingBottom + SPACING.md },
-                ]
-              : {
-                  backgroundColor,
-                  borderTopWidth: 1,
-                  borderTopColor: edges.isOverflowing ? edgeColor : backgroundColor,
-                },
-          ]}
-        >
-          {footer}
-        </KeyboardStickyView>
-      ) : null}
-    </View>
-  );
-}
-
-function HeroStatusBar() {
-  return useIsFocused() ? <StatusBar style="light" /> : null;
 }
 
 function useRefreshControl(
@@ -182,19 +122,6 @@ function useRefreshControl(
 }
 
 const styles = StyleSheet.create({
-  header: {
-    gap: SPACING.md,
-    paddingHorizontal: SCREEN_PADDING,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.xs,
-  },
-  topEdge: { height: 1 },
   content: { flexGrow: 1, gap: SPACING.md, padding: SCREEN_PADDING, paddingTop: SPACING.md },
-  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_PADDING, paddingVertical: SPACING.md },
   inlineFooter: { gap: SPACING.sm },
-  footerSheet: {
-    paddingTop: SPACING.lg,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-  },
 });

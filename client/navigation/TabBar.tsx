@@ -48,6 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             aria-selected={isSelected}
             onPress={() => {
               playSelectionHaptic();
+              navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
               navigation.navigate(name, params);
             }}
             style={styles.tab}
