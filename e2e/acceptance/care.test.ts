@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 
 import { type Browser, expect, type Page, test } from '@playwright/test';
 
@@ -16,6 +15,7 @@ import {
   waitForCallStatus,
 } from '../support/care';
 import { executeSql } from '../support/database';
+import { downloadFile, pickFile } from '../support/files';
 import { createMidwife, createPatient, setSubscription } from '../support/users';
 
 const countDecodedFrames = (page: Page) =>
@@ -140,9 +140,7 @@ test('a call continues while the midwife opens a report', async ({ page, browser
   await getButton(midwifePage, 'Summary').click();
   await openTab(midwifePage, 'Exams');
 
-  const download = midwifePage.waitForEvent('download');
-  await getButton(midwifePage, /scan\.pdf/).click();
-  await download;
+  await downloadFile(getButton(midwifePage, /scan\.pdf/));
 
   const frameCount = await countDecodedFrames(page);
   await expect.poll(() => countDecodedFrames(page)).toBeGreaterThan(frameCount);
@@ -168,14 +166,12 @@ test('an attached report opens with the bytes that were uploaded', async ({ page
   await openTab(page, 'Care');
   await getButton(page, 'Add an exam').click();
   await getButton(page, 'Save exam').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, /Attach the report/).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'échographie.pdf', mimeType: 'application/pdf', buffer: expected });
+  await pickFile(
+    getButton(page, /Attach the report/),
+    'échographie.pdf',
+    'application/pdf',
+    expected,
+  );
 
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Open report').click();
-
-  expect(await readFile(await (await download).path())).toEqual(expected);
+  expect(await downloadFile(getButton(page, 'Open report'))).toEqual(expected);
 });

@@ -1,6 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { answerQuestions, getButton, getText, goBack, openTab, signIn } from '../support/app';
+import { answerQuestions, getButton, getText, goBack, openTab, signUp } from '../support/app';
 import {
   createCentre,
   getSlotTimes,
@@ -20,14 +20,6 @@ const REASON = 'Painful periods that keep me off work.';
 const NOTE = 'We talked through your pain. The next step is a pelvic ultrasound.';
 const SPECIALTY = 'Radiologist, pelvic imaging';
 const REFERRAL_TEXT = 'Bring your health summary.';
-
-async function signUp(page: Page) {
-  await signIn(page, { email: createEmail() });
-  await page.getByLabel('Name').fill('Maya');
-  await page.getByLabel('Birth year').fill('1997');
-  await page.getByRole('checkbox').click();
-  await getButton(page, 'Continue').click();
-}
 
 async function completeQuestionnaire(page: Page, labels: string[]) {
   await getButton(page, 'Start').click();
@@ -65,7 +57,7 @@ test("a new user's journey reaches five petals through the UI of both roles", as
   });
 
   await test.step('the patient takes the wellness test', async () => {
-    await signUp(page);
+    await signUp(page, createEmail());
     await getButton(page, 'Start the test').click();
     await completeQuestionnaire(page, wellnessAnswers.labels);
     await expectDoneStepCount(page, 1);

@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
+import { expect, test } from '@playwright/test';
 
-import { expect, type Page, test } from '@playwright/test';
-
-import { getButton, getText, signIn } from '../support/app';
+import { getButton, getText, signIn, signUp } from '../support/app';
+import { downloadFile } from '../support/files';
 import { openSettings } from '../support/settings';
 import { createSubscriber } from '../support/users';
 
@@ -14,12 +13,6 @@ async function createSubscriberWithNote(note: string) {
   return subscriber;
 }
 
-async function downloadText(page: Page, buttonName: RegExp): Promise<string> {
-  const download = page.waitForEvent('download');
-  await getButton(page, buttonName).click();
-  return readFile(await (await download).path(), 'utf8');
-}
-
 test('signing in after deletion gives an empty account', async ({ page }) => {
   const subscriber = await createSubscriberWithNote('Cramps at night');
   await signIn(page, subscriber);
@@ -29,11 +22,7 @@ test('signing in after deletion gives an empty account', async ({ page }) => {
   await getButton(page, 'Delete my account').click();
   await expect(getButton(page, 'Send me a code')).toBeVisible();
 
-  await signIn(page, subscriber);
-  await page.getByLabel('Name').fill('Maya');
-  await page.getByLabel('Birth year').fill('1997');
-  await page.getByRole('checkbox').click();
-  await getButton(page, 'Continue').click();
+  await signUp(page, subscriber.email);
   await openSettings(page);
 
   await expect(getText(page, 'You are on the free plan')).toBeVisible();
@@ -44,7 +33,7 @@ test('the data download is JSON that contains her diary', async ({ page }) => {
   await signIn(page, await createSubscriberWithNote('Cramps at night'));
   await openSettings(page);
 
-  const actual = JSON.parse(await downloadText(page, /Download my data/));
+  const actual = JSON.parse(String(await downloadFile(getButton(page, /Download my data/))));
 
   expect(Object.values(actual).flat()).toContainEqual(
     expect.objectContaining({ date: '2025-03-04', pain: 6, note: 'Cramps at night' }),
@@ -55,7 +44,7 @@ test('the CSV export escapes a note that starts like a formula', async ({ page }
   await signIn(page, await createSubscriberWithNote('=1+1'));
   await openSettings(page);
 
-  const actual = await downloadText(page, /Export my diary/);
+  const actual = String(await downloadFile(getButton(page, /Export my diary/)));
 
   expect(actual).toMatch(/2025-03-04.*6.*'=1\+1/);
 });

@@ -13,6 +13,7 @@ import {
   signInOnNewPage,
   waitForCallStatus,
 } from '../support/care';
+import { pickFile } from '../support/files';
 import { createMidwife, createPatient, type TestUser } from '../support/users';
 
 async function openCareTab(page: Page, patient: TestUser) {
@@ -31,15 +32,12 @@ test('locked care, and a first exam', async ({ page }) => {
     .fill('A 2 cm cyst on the left ovary. To be checked again in six months.');
   await captureScreen(getText(page, /^Type$/), 'exam-form');
   await getButton(page, 'Save exam').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, /Attach the report/).click();
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'Ultrasound report.pdf',
-    mimeType: 'application/pdf',
-    buffer: Buffer.from('%PDF-1.7\n'.padEnd(240_000)),
-  });
+  await pickFile(
+    getButton(page, /Attach the report/),
+    'Ultrasound report.pdf',
+    'application/pdf',
+    Buffer.from('%PDF-1.7\n'.padEnd(240_000)),
+  );
   await captureScreen(getButton(page, 'Open report'), 'exam-reviewed');
 });
 

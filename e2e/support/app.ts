@@ -40,6 +40,15 @@ export async function signIn(page: Page, { email }: { email: string }) {
   await expect(page.getByLabel('Six-digit code')).toBeHidden();
 }
 
+/** Signs in with an address that has no account, and completes its profile. */
+export async function signUp(page: Page, email: string) {
+  await signIn(page, { email });
+  await page.getByLabel('Name').fill('Maya');
+  await page.getByLabel('Birth year').fill('1997');
+  await page.getByRole('checkbox').click();
+  await getButton(page, 'Continue').click();
+}
+
 /** Chooses one option per question, from the first question on. */
 export async function answerQuestions(page: Page, labels: string[]) {
   for (const [index, name] of labels.entries()) {

@@ -1,22 +1,23 @@
 import { execFileSync } from 'node:child_process';
-import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
 import { getButton, openTab } from './app';
+import { downloadFile, pickFile } from './files';
+import { openSettings } from './settings';
 
 export async function openImportScreen(page: Page) {
-  await openTab(page, 'Record');
-  await getButton(page, 'Settings').click();
+  await openSettings(page);
   await getButton(page, /Import/).click();
 }
 
 export async function chooseFile(page: Page, name: string, content: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, /^Choose (a|another) file$/).click();
-  await (
-    await fileChooser
-  ).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+  await pickFile(
+    getButton(page, /^Choose (a|another) file$/),
+    name,
+    'text/plain',
+    Buffer.from(content),
+  );
 }
 
 export async function openExportScreen(page: Page) {
@@ -26,9 +27,7 @@ export async function openExportScreen(page: Page) {
 
 /** The browser's stand-in for the PDF service downloads the HTML that a phone would print. */
 export async function downloadSummaryHtml(page: Page): Promise<string> {
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Share PDF').click();
-  return readFile(await (await download).path(), 'utf8');
+  return String(await downloadFile(getButton(page, 'Share PDF')));
 }
 
 export async function printPdf(page: Page, html: string, options?: Parameters<Page['pdf']>[0]) {
