@@ -42,3 +42,10 @@ test('unreleased quizzes', async ({ page }) => {
   await openQuizzes(page);
   await captureScreen(getText(page, 'on their way'), 'quiz-empty');
 });
+
+test('a screen that fails to render', async ({ page }) => {
+  await page.route('**/quizzes', (route) => route.fulfill({ json: { quizzes: null } }));
+  await signIn(page, await createPatient());
+  await openQuizzes(page);
+  await captureScreen(getButton(page, 'Reopen Avens'), 'error-boundary');
+});

@@ -41,6 +41,18 @@ test('import', async ({ page, context }) => {
   await captureScreen(getText(page, 'Everything is synced'), 'import-done');
 });
 
+test('import while it is saved', async ({ page }) => {
+  await signIn(page, await createSubscriber());
+  await openImportScreen(page);
+  await chooseFile(page, 'My period diary.csv', DIARY_CSV);
+  // Every write is encrypted first, so this keeps the save pending.
+  await page.evaluate(() => {
+    crypto.subtle.encrypt = () => new Promise(() => undefined);
+  });
+  await getButton(page, 'Add to my diary').click();
+  await captureScreen(getText(page, 'Adding your history'), 'import-saving');
+});
+
 test('import of ambiguous dates with nothing new', async ({ page }) => {
   const subscriber = await createSubscriber();
   await subscriber.api.saveCycleDays({
