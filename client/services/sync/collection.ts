@@ -4,6 +4,7 @@ import type { Api } from '@/services/api/generated';
 import type { EncryptedStorage } from '@/services/storage/encryptedStorage';
 
 import { loadChangeQueue } from './changeQueue';
+import { applyUploadResults, dropSupersededChanges } from './pendingChanges';
 import { loadReplica } from './replica';
 import type { PendingChange, Resource, Stamped } from './types';
 import { uploadBatch } from './uploadBatch';
@@ -60,33 +61,12 @@ export function loadCollection<Item, Change>(
     store.setState(buildState());
   }
 
-  function dropSupersededChanges(queue: Queue, laterChanges: Change[]): Queue {
-    const fieldsByKey = new Map(
-      laterChanges.map((change) => [resource.getKey(change), resource.listFields(change)]),
-    );
-    return queue.filter(({ change }) => {
-      const laterFields = fieldsByKey.get(resource.getKey(change));
-      return (
-        !laterFields || resource.listFields(change).some((field) => !laterFields.includes(field))
-      );
-    });
-  }
-
   async function syncBatch(api: Api, batch: Queue): Promise<void> {
     const changes = batch.map(({ change }) => change);
     const results = await uploadBatch(api, resource, changes);
-    const resultsBySequence = new Map(
-      batch.map(({ sequence }, index) => [sequence, results[index]]),
-    );
     // Pull before dequeuing: until then only the queue holds these values on the device.
     await replica.pullChanges(api);
-    await updateQueue((queue) =>
-      queue.flatMap((pending) => {
-        const result = resultsBySequence.get(pending.sequence);
-        if (!result) return [pending];
-        return result.code ? [{ ...pending, rejection: result.code }] : [];
-      }),
-    );
+    await updateQueue((queue) => applyUploadResults(resource, queue, batch, results));
   }
 
   return {
@@ -97,7 +77,7 @@ export function loadCollection<Item, Change>(
       store.setState(buildState());
       try {
         await storedQueue.updateChanges((queue) => [
-          ...dropSupersededChanges(queue, changes),
+          ...dropSupersededChanges(resource, queue, changes),
           ...added,
         ]);
       } finally {

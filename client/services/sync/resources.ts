@@ -21,7 +21,10 @@ export const draftResource: Resource<Draft, Draft> = {
     ...draft,
     answers: { ...draft?.answers, ...change.answers },
   }),
-  listFields: (change) => Object.keys(change.answers),
+  subtractChange(change, laterChange) {
+    const answers = subtractProperties(change.answers, laterChange.answers);
+    return answers && { ...change, answers };
+  },
   async uploadChanges(api, changes) {
     for (const { id, versionId, answers, updatedAt } of changes) {
       await api.saveDraft({ path: { id }, body: { versionId, answers, updatedAt } });
@@ -39,7 +42,10 @@ export const cycleDayResource: Resource<CycleDay, Omit<CycleDayChange, 'updatedA
   getKey: (day) => day.date,
   getPartition: getMonth,
   applyChange: (day, change) => ({ ...day, ...change }),
-  listFields: Object.keys,
+  subtractChange(change, laterChange) {
+    const fields = subtractProperties(change, laterChange);
+    return fields && { ...fields, date: change.date };
+  },
   uploadChanges: async (api, changes) =>
     (await api.saveCycleDays({ body: { changes } })).data.results,
   async pullItems(api, sinceVersion) {
@@ -57,7 +63,10 @@ export const treatmentResource: Resource<Treatment, Omit<TreatmentChange, 'updat
     const isComplete = TreatmentSchema.required.every((name) => name in fields);
     return isComplete ? (fields as Treatment) : undefined;
   },
-  listFields: Object.keys,
+  subtractChange(change, laterChange) {
+    const fields = subtractProperties(change, laterChange);
+    return fields && { ...fields, id: change.id };
+  },
   uploadChanges: async (api, changes) =>
     (await api.saveTreatments({ body: { changes } })).data.results,
   async pullItems(api, sinceVersion) {
@@ -71,7 +80,8 @@ export const treatmentLogResource: Resource<TreatmentLog, TreatmentLog> = {
   getKey: (log) => `${log.treatmentId} ${log.date}`,
   getPartition: getMonth,
   applyChange: (_log, change) => change,
-  listFields: Object.keys,
+  // Every change holds the whole record.
+  subtractChange: () => undefined,
   uploadChanges: async (api, changes) =>
     (await api.saveTreatmentLogs({ body: { changes } })).data.results,
   async pullItems(api, sinceVersion) {
@@ -82,4 +92,13 @@ export const treatmentLogResource: Resource<TreatmentLog, TreatmentLog> = {
 
 function getMonth({ date }: { date: string }): string {
   return date.slice(0, 'YYYY-MM'.length);
+}
+
+/** The properties of `values` that `excludedValues` lacks; undefined when there is none. */
+function subtractProperties<Value>(
+  values: Record<string, Value>,
+  excludedValues: object,
+): Record<string, Value> | undefined {
+  const entries = Object.entries(values).filter(([name]) => !(name in excludedValues));
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }

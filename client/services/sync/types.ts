@@ -11,6 +11,11 @@ export interface PendingChange<Change> {
   rejection?: AppErrorCode;
 }
 
+/** A result with a code is a rejection. */
+export interface UploadResult {
+  code?: AppErrorCode;
+}
+
 /** How one kind of offline-first record is keyed, changed and exchanged with the server. */
 export interface Resource<Item, Change> {
   name: string;
@@ -19,10 +24,10 @@ export interface Resource<Item, Change> {
   getPartition(item: Item): string;
   /** Undefined when `item` is absent and `change` is not enough to create it. */
   applyChange(item: Item | undefined, change: Change): Item | undefined;
-  /** A queued change is dropped when a later one sets all of these. */
-  listFields(change: Change): string[];
-  /** Resolves to one result per change; a result with a code is a rejection. */
-  uploadChanges(api: Api, changes: Stamped<Change>[]): Promise<{ code?: AppErrorCode }[]>;
+  /** `change` without the fields that `laterChange` sets; undefined when none is left. */
+  subtractChange(change: Change, laterChange: Change): Change | undefined;
+  /** Resolves to one result per change. */
+  uploadChanges(api: Api, changes: Stamped<Change>[]): Promise<UploadResult[]>;
   /** With `isComplete`, the items replace the local ones instead of updating them. */
   pullItems(
     api: Api,

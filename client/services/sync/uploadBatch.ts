@@ -1,7 +1,7 @@
-import { AppError, type AppErrorCode } from '@/lib/errors/AppError';
+import { AppError } from '@/lib/errors/AppError';
 import type { Api } from '@/services/api/generated';
 
-import type { Resource, Stamped } from './types';
+import type { Resource, Stamped, UploadResult } from './types';
 
 /** The statuses that refuse a request's content; any other failure is worth retrying. */
 const REFUSAL_STATUSES = [400, 402, 404, 409, 413, 422];
@@ -11,7 +11,7 @@ export async function uploadBatch<Item, Change>(
   api: Api,
   resource: Resource<Item, Change>,
   changes: Stamped<Change>[],
-): Promise<{ code?: AppErrorCode }[]> {
+): Promise<UploadResult[]> {
   try {
     return await resource.uploadChanges(api, changes);
   } catch (error) {
