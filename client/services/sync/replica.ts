@@ -32,6 +32,11 @@ export function loadReplica<Item, Change>(
     ? undefined
     : storage.readEntry<number>(versionEntryName);
 
+  function isStored(item: Item): boolean {
+    const storedItem = items.get(resource.getKey(item));
+    return storedItem !== undefined && JSON.stringify(storedItem) === JSON.stringify(item);
+  }
+
   async function saveItems(
     removedItems: Item[],
     addedItems: Item[],
@@ -54,10 +59,14 @@ export function loadReplica<Item, Change>(
     hasPulled: () => syncVersion !== undefined,
     async pullChanges(api) {
       const response = await resource.pullItems(api, syncVersion ?? 0);
-      const removedItems = response.isComplete ? [...items.values()] : [];
+      const pulledKeys = new Set(response.items.map(resource.getKey));
+      const removedItems = response.isComplete
+        ? [...items.values()].filter((item) => !pulledKeys.has(resource.getKey(item)))
+        : [];
+      const changedItems = response.items.filter((item) => !isStored(item));
       const hasChanged =
-        response.syncVersion !== syncVersion || response.items.length + removedItems.length > 0;
-      if (hasChanged) await saveItems(removedItems, response.items, response.syncVersion);
+        response.syncVersion !== syncVersion || changedItems.length + removedItems.length > 0;
+      if (hasChanged) await saveItems(removedItems, changedItems, response.syncVersion);
       return hasChanged;
     },
     async removeItem(key) {

@@ -1,4 +1,5 @@
 import type {
+  Api,
   CycleDay,
   CycleDayChange,
   Submission,
@@ -8,7 +9,8 @@ import type {
 } from '@/services/api/generated';
 import { TreatmentSchema } from '@/services/api/generated/schemas.gen';
 
-import type { Resource } from './types';
+import type { Resource, Stamped, UploadResult } from './types';
+import { isRefusal } from './uploadBatch';
 
 export type Draft = Pick<Submission, 'id' | 'kind' | 'versionId' | 'answers'>;
 
@@ -26,10 +28,9 @@ export const draftResource: Resource<Draft, Draft> = {
     return answers && { ...change, answers };
   },
   async uploadChanges(api, changes) {
-    for (const { id, versionId, answers, updatedAt } of changes) {
-      await api.saveDraft({ path: { id }, body: { versionId, answers, updatedAt } });
-    }
-    return changes.map(() => ({}));
+    const results: UploadResult[] = [];
+    for (const change of changes) results.push(await uploadAnswers(api, change));
+    return results;
   },
   async pullItems(api) {
     const { data } = await api.listSubmissions({ query: { status: 'draft' } });
@@ -89,6 +90,20 @@ export const treatmentLogResource: Resource<TreatmentLog, TreatmentLog> = {
     return { items: data.treatmentLogs, syncVersion: data.syncVersion };
   },
 };
+
+/** Each change of a draft is a request of its own, whose refusal says nothing about the others. */
+async function uploadAnswers(
+  api: Api,
+  { id, versionId, answers, updatedAt }: Stamped<Draft>,
+): Promise<UploadResult> {
+  try {
+    await api.saveDraft({ path: { id }, body: { versionId, answers, updatedAt } });
+    return {};
+  } catch (error) {
+    if (isRefusal(error)) return { code: error.code };
+    throw error;
+  }
+}
 
 function getMonth({ date }: { date: string }): string {
   return date.slice(0, 'YYYY-MM'.length);

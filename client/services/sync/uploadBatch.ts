@@ -6,7 +6,14 @@ import type { Resource, Stamped, UploadResult } from './types';
 /** The statuses that refuse a request's content; any other failure is worth retrying. */
 const REFUSAL_STATUSES = [400, 402, 404, 409, 413, 422];
 
-/** Bisects a refused request, so that one invalid change does not block the others. */
+export function isRefusal(error: unknown): error is AppError {
+  return error instanceof AppError && REFUSAL_STATUSES.includes(error.status ?? 0);
+}
+
+/**
+ * Bisects a refused request, so that one invalid change does not block the others. The server
+ * answers `subscription_required` only when it applies to every change of a request.
+ */
 export async function uploadBatch<Item, Change>(
   api: Api,
   resource: Resource<Item, Change>,
@@ -15,7 +22,7 @@ export async function uploadBatch<Item, Change>(
   try {
     return await resource.uploadChanges(api, changes);
   } catch (error) {
-    if (!(error instanceof AppError) || !REFUSAL_STATUSES.includes(error.status ?? 0)) throw error;
+    if (!isRefusal(error)) throw error;
     if (changes.length === 1 || error.code === 'subscription_required') {
       return changes.map(() => ({ code: error.code }));
     }
