@@ -38,12 +38,10 @@ export function useSaveDay() {
 
 /** Writes each keystroke to disk, and requests the upload once, on unmount. */
 export function useSaveNoteMutation(date: CalendarDate) {
-  const { sync, clock } = useAccount();
+  const { sync } = useAccount();
   const mutation = useMutation({
     mutationFn: (text: string) =>
-      sync.collections.cycleDays.enqueueChanges([
-        { date, note: text.trim() || null, updatedAt: new Date(clock.getTime()).toISOString() },
-      ]),
+      sync.storeChanges(sync.collections.cycleDays, [{ date, note: text.trim() || null }]),
   });
   const isEdited = !mutation.isIdle;
   useEffect(() => {

@@ -86,6 +86,7 @@ export function loadCollection<Item, Change>(
       }
     },
     async syncChanges(api, { retriesRejected }) {
+      await storedQueue.waitForUpdates();
       const queue = storedQueue
         .getChanges()
         .filter(({ rejection }) => retriesRejected || !rejection);

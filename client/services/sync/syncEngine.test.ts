@@ -166,3 +166,25 @@ test('an edit of a treatment that is not downloaded shows no partial treatment',
 
   expect(treatments.store.getState().items.size).toBe(0);
 });
+
+test('a successful sync cancels the retry of a failed one', async () => {
+  const device = await createSyncDevice();
+  device.api.listCycleDays.mockImplementationOnce(failOffline);
+  await device.engine.syncAll();
+  await device.engine.syncAll();
+
+  await jest.advanceTimersByTimeAsync(2_000);
+
+  expect(device.api.listCycleDays).toHaveBeenCalledTimes(2);
+});
+
+test('a sync uploads a change that is still being stored', async () => {
+  const { api, engine } = await createSyncDevice();
+
+  await Promise.all([
+    engine.storeChanges(engine.collections.cycleDays, [{ date, note: 'Woke at four' }]),
+    engine.syncAll(),
+  ]);
+
+  expect(api.saveCycleDays).toHaveBeenCalledTimes(1);
+});

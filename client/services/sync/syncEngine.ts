@@ -27,15 +27,20 @@ export interface SyncStatus {
   hasLostChanges: boolean;
 }
 
+/** `updatedAt` defaults to now. */
+type WriteChanges = <Item, Change>(
+  collection: Collection<Item, Change>,
+  changes: Change[],
+  updatedAt?: string,
+) => Promise<void>;
+
 export interface SyncEngine {
   collections: ReturnType<typeof loadCollections>;
   status: StoreApi<SyncStatus>;
-  /** Resolves once the changes are on disk; the upload follows. `updatedAt` defaults to now. */
-  saveChanges<Item, Change>(
-    collection: Collection<Item, Change>,
-    changes: Change[],
-    updatedAt?: string,
-  ): Promise<void>;
+  /** Resolves once the changes are on disk, where they wait for the next sync. */
+  storeChanges: WriteChanges;
+  /** Stores the changes, then starts their upload. */
+  saveChanges: WriteChanges;
   /**
    * Uploads and downloads everything; only this retries rejected changes.
    * Never rejects: a failure is reported in `status` and retried.
@@ -110,6 +115,7 @@ export function createSyncEngine(
     try {
       for (const collection of due)
         await collection.syncChanges(api, { retriesRejected: isFullSync });
+      if (isFullSync) clearTimeout(retryTimer);
       retryDelayMs = FIRST_RETRY_DELAY_MS;
       status.setState({ failure: undefined });
     } catch (error) {
@@ -127,11 +133,18 @@ export function createSyncEngine(
     }, retryDelayMs);
   }
 
+  const storeChanges: WriteChanges = (
+    collection,
+    changes,
+    updatedAt = getNextTimestamp(collection, clock),
+  ) => collection.enqueueChanges(changes.map((change) => ({ ...change, updatedAt })));
+
   return {
     collections,
     status,
-    async saveChanges(collection, changes, updatedAt = getNextTimestamp(collection, clock)) {
-      await collection.enqueueChanges(changes.map((change) => ({ ...change, updatedAt })));
+    storeChanges,
+    async saveChanges(collection, changes, updatedAt) {
+      await storeChanges(collection, changes, updatedAt);
       void requestSync();
     },
     syncAll,
