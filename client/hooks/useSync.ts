@@ -13,7 +13,7 @@ export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }
 
-/** Syncs at launch, on foreground, on reconnect and when a subscription starts or ends. */
+/** Syncs at launch, on foreground, on reconnect and when a subscription starts. */
 export function useAutomaticSync(): void {
   const { sync } = useAccount();
   const isOnline = useIsOnline();
@@ -24,6 +24,10 @@ export function useAutomaticSync(): void {
     return focusManager.subscribe((isFocused) => {
       if (isFocused) void sync.syncAll();
     });
+  }, [sync, isOnline]);
+  useEffect(() => {
+    // A subscription changes only what the server accepts, so an empty queue needs no sync.
+    if (isOnline && isEntitled && sync.status.getState().pendingCount > 0) void sync.syncAll();
   }, [sync, isOnline, isEntitled]);
 }
 
