@@ -53,9 +53,14 @@ export function persistQueries(queryClient: QueryClient, storage: EncryptedStora
   }
 
   return queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    if (event.type !== 'updated') return;
     const { queryKey, queryHash, meta, state } = event.query;
     const name = ENTRY_PREFIX + queryHash;
+    // A reset discards an outdated result, which must not return at the next launch.
+    if (event.action.type === 'setState' && state.data === undefined) {
+      if (patientEntryNames.delete(name)) writeEntry(name, undefined);
+    }
+    if (event.action.type !== 'success') return;
     const isPatient = queryClient.getQueryData<User>(USER_QUERY_KEY)?.role === 'patient';
     if (name !== USER_ENTRY_NAME) {
       if (!isPatient || meta?.isTransient) return;
