@@ -14,6 +14,16 @@ test('a request times out after 15 seconds', async () => {
   expect(httpAdapter.mock.calls[0][0].timeout).toBe(15_000);
 });
 
+test('a network error after 15 seconds is reported as a timeout', async () => {
+  jest.useFakeTimers();
+  const httpAdapter = async () => {
+    jest.advanceTimersByTime(15_000);
+    throw new AxiosError('network', AxiosError.ERR_NETWORK);
+  };
+
+  await expect(getMe(httpAdapter)).rejects.toMatchObject({ code: 'timeout' });
+});
+
 test('an unreachable server is reported as offline', async () => {
   const httpAdapter = jest
     .fn()

@@ -24,7 +24,11 @@ export function createApi(
   const sendRequest: AxiosAdapter = async (request) => {
     if (!onlineManager.isOnline()) throw new AppError('offline');
     const sentAt = Date.now();
-    const response = await services.httpAdapter(request);
+    const response = await services.httpAdapter(request).catch((cause: unknown) => {
+      throw hasTimedOut(cause, Date.now() - sentAt, request.timeout)
+        ? new AppError('timeout')
+        : cause;
+    });
     const serverTime = Number(response.headers['x-server-time']);
     if (serverTime)
       authentication?.clock.recordSample({ sentAt, serverTime, receivedAt: Date.now() });
@@ -47,6 +51,13 @@ export function createApi(
   });
 }
 
+function hasTimedOut(cause: unknown, elapsedMs: number, timeoutMs = Infinity): boolean {
+  if (!isAxiosError(cause)) return false;
+  // On Android, React Native reports the expiry of `timeout` as a network error.
+  if (cause.code === AxiosError.ERR_NETWORK) return elapsedMs >= timeoutMs;
+  return cause.code === AxiosError.ECONNABORTED || cause.code === AxiosError.ETIMEDOUT;
+}
+
 function toAppError(cause: unknown): AppError {
   if (cause instanceof AppError) return cause;
   if (!isAxiosError<Partial<Problem> | null>(cause))
@@ -57,6 +68,5 @@ function toAppError(cause: unknown): AppError {
       status: cause.response.status,
     });
   }
-  const hasTimedOut = cause.code === AxiosError.ECONNABORTED || cause.code === AxiosError.ETIMEDOUT;
-  return new AppError(hasTimedOut ? 'timeout' : 'offline');
+  return new AppError('offline');
 }
