@@ -1,11 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
 import { getNetworkStateAsync } from 'expo-network';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { networkService } from './network';
 
 jest.mock('expo-network', () => ({
-  NetworkStateType: { NONE: 'NONE' },
+  NetworkStateType: { NONE: 'NONE', UNKNOWN: 'UNKNOWN' },
   addNetworkStateListener: jest.fn(),
   getNetworkStateAsync: jest.fn(),
 }));
@@ -26,6 +26,23 @@ test.each([
 
   expect(listener).toHaveBeenLastCalledWith(expected);
 });
+
+test.each([
+  { apiLevel: 28, isInternetReachable: false, expected: false },
+  { apiLevel: 28, isInternetReachable: true, expected: true },
+  { apiLevel: 29, isInternetReachable: false, expected: true },
+])(
+  'an unknown network with isInternetReachable $isInternetReachable on API level $apiLevel reports $expected',
+  async ({ apiLevel, isInternetReachable, expected }) => {
+    const platformName = jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValueOnce(apiLevel);
+
+    const listener = await watchConnection({ type: 'UNKNOWN', isInternetReachable });
+    platformName.restore();
+
+    expect(listener).toHaveBeenLastCalledWith(expected);
+  },
+);
 
 test('a connection that returned without an event is reported on foreground', async () => {
   const listener = await watchConnection({ type: 'NONE', isConnected: false });
