@@ -16,7 +16,7 @@ export interface ReminderPermissionState {
 }
 
 export function useReminderPermission(): ReminderPermissionState {
-  const { reminders } = useServices();
+  const { links, reminders } = useServices();
   const { queryClient } = useAccount();
   const { data: permission } = useQuery({
     queryKey: PERMISSION_QUERY_KEY,
@@ -32,6 +32,6 @@ export function useReminderPermission(): ReminderPermissionState {
   return {
     permission,
     requestPermission: () => requestMutation.mutate(),
-    openSettings: () => void reminders.openSettings(),
+    openSettings: () => void links.openSettings(),
   };
 }

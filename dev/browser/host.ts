@@ -13,7 +13,7 @@ import { browserFileService } from './files';
 import { browserLocationService } from './location';
 import { browserMapService } from './maps';
 import { browserPdfService } from './pdf';
-import { browserReminderService } from './reminders';
+import { browserReminderService, grantReminderPermission } from './reminders';
 import { browserWebRtc } from './webRtc';
 
 const services: Host['services'] = {
@@ -28,7 +28,8 @@ const services: Host['services'] = {
   files: browserFileService,
   httpAdapter: axios.getAdapter('xhr'),
   keyValueStore,
-  links: linkService,
+  // A page cannot open the system settings, so this does what she would do there.
+  links: { ...linkService, openSettings: async () => grantReminderPermission() },
   location: browserLocationService,
   maps: browserMapService,
   network: networkService,

@@ -17,6 +17,10 @@ function readPermission(): ReminderPermission {
   return permission === 'granted' || permission === 'denied' ? permission : 'undetermined';
 }
 
+export function grantReminderPermission(): void {
+  localStorage.setItem(PERMISSION_KEY, 'granted');
+}
+
 /**
  * Records reminders in localStorage and delivers none. Store `denied` under PERMISSION_KEY to
  * refuse permission. Dispatch TAP_EVENT on window, with a TappedReminder as `detail`, to tap one.
@@ -25,12 +29,9 @@ export const browserReminderService: ReminderService = {
   getPermission: async () => readPermission(),
   async requestPermission() {
     if (readPermission() === 'undetermined') {
-      localStorage.setItem(PERMISSION_KEY, 'granted');
+      grantReminderPermission();
     }
     return readPermission();
-  },
-  async openSettings() {
-    localStorage.setItem(PERMISSION_KEY, 'granted');
   },
   async reconcileGroup(group, reminders) {
     localStorage.setItem(getGroupKey(group), JSON.stringify(reminders));

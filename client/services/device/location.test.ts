@@ -4,9 +4,15 @@ import { locationService } from './location';
 
 jest.mock('expo-location', () => ({
   Accuracy: jest.requireActual('expo-location').Accuracy,
+  getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: async () => ({ coords: { latitude: 45.76, longitude: 4.84 } }),
 }));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+});
 
 function setPermission(granted: boolean): void {
   jest
@@ -25,4 +31,12 @@ test('returns denied when permission is refused', async () => {
   setPermission(false);
 
   expect(await locationService.getCoarsePosition()).toEqual({ status: 'denied' });
+});
+
+test('does not request a permission that is already granted', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+
+  await locationService.getCoarsePosition();
+
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });

@@ -7,10 +7,15 @@ export interface LocationService {
   getCoarsePosition(): Promise<PositionResult>;
 }
 
+// On Android even a request without a prompt pauses the activity, which engages the app lock.
+async function obtainPermission(): Promise<boolean> {
+  if ((await Location.getForegroundPermissionsAsync()).granted) return true;
+  return (await Location.requestForegroundPermissionsAsync()).granted;
+}
+
 export const locationService: LocationService = {
   async getCoarsePosition() {
-    const permission = await Location.requestForegroundPermissionsAsync();
-    if (!permission.granted) {
+    if (!(await obtainPermission())) {
       return { status: 'denied' };
     }
     const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low });

@@ -190,6 +190,8 @@ describe('cancelAll', () => {
 });
 
 describe('permission', () => {
+  beforeEach(() => library.getPermissionsAsync.mockResolvedValue(createPermission(false, true)));
+
   test.each([
     { granted: true, canAskAgain: true, expected: 'granted' },
     { granted: false, canAskAgain: true, expected: 'undetermined' },
@@ -207,6 +209,17 @@ describe('permission', () => {
     library.requestPermissionsAsync.mockResolvedValue(createPermission(false, true));
 
     expect(await createReminderService().requestPermission()).toBe('denied');
+  });
+
+  test.each([
+    { granted: true, expected: 'granted' },
+    { granted: false, expected: 'denied' },
+  ])('is not requested again once it is $expected', async ({ granted }) => {
+    library.getPermissionsAsync.mockResolvedValue(createPermission(granted, false));
+
+    await createReminderService().requestPermission();
+
+    expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
   test('is requested with a channel only on Android', async () => {

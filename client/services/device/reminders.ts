@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { Timestamp } from '@/services/api/generated';
 import { createSerialExecutor } from '@/services/storage/serialExecutor';
@@ -29,7 +29,6 @@ export interface TappedReminder {
 export interface ReminderService {
   getPermission(): Promise<ReminderPermission>;
   requestPermission(): Promise<ReminderPermission>;
-  openSettings(): Promise<void>;
   /** Makes `reminders` the only ones scheduled in `group`. Concurrent calls apply in order. */
   reconcileGroup(group: ReminderGroup, reminders: Reminder[]): Promise<void>;
   /** Also removes delivered reminders and an unhandled tap. */
@@ -74,6 +73,27 @@ async function createAndroidChannel(): Promise<void> {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
+}
+
+async function getPermission(): Promise<ReminderPermission> {
+  // `status` is unusable: Android 13 reports `denied` before the first prompt.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) {
+    return 'granted';
+  }
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+async function requestPermission(): Promise<ReminderPermission> {
+  // On Android even a request without a prompt pauses the activity, which engages the app lock.
+  const permission = await getPermission();
+  if (permission !== 'undetermined') {
+    return permission;
+  }
+  // Android 13 shows the prompt only once a channel exists.
+  await createAndroidChannel();
+  const { granted } = await Notifications.requestPermissionsAsync();
+  return granted ? 'granted' : 'denied';
 }
 
 async function replaceGroup(group: ReminderGroup, reminders: Reminder[]): Promise<void> {
@@ -136,21 +156,8 @@ export function createReminderService(): ReminderService {
   const runSerially = createSerialExecutor();
 
   return {
-    async getPermission() {
-      // `status` is unusable: Android 13 reports `denied` before the first prompt.
-      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-      if (granted) {
-        return 'granted';
-      }
-      return canAskAgain ? 'undetermined' : 'denied';
-    },
-    async requestPermission() {
-      // Android 13 shows the prompt only once a channel exists.
-      await createAndroidChannel();
-      const { granted } = await Notifications.requestPermissionsAsync();
-      return granted ? 'granted' : 'denied';
-    },
-    openSettings: () => Linking.openSettings(),
+    getPermission,
+    requestPermission,
     reconcileGroup: (group, reminders) => runSerially(() => replaceGroup(group, reminders)),
     cancelAll: () => runSerially(removeAllNotifications),
     subscribeToTaps,

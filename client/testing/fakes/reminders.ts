@@ -29,7 +29,6 @@ export function createFakeReminderService(): FakeReminderService {
       }
       return service.permission;
     }),
-    openSettings: jest.fn().mockResolvedValue(undefined),
     reconcileGroup: jest.fn(async (group, reminders) => {
       service.scheduled[group] = reminders;
     }),
