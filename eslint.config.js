@@ -102,10 +102,11 @@ module.exports = defineConfig([
     ['client/components/**'],
     ['^@/(navigation|screens|hooks)/', servicesExceptGenerated],
   ),
+  restrictImports(['client/theme/**'], ['^@/(navigation|screens|components|hooks|services)/']),
   restrictImports(['client/hooks/**'], ['^@/(navigation|screens|components)/']),
   restrictImports(['client/services/**'], ['^@/(navigation|screens|components|hooks)/']),
   restrictImports(
     ['client/{lib,constants}/**'],
-    ['^@/(navigation|screens|components|hooks)/', servicesExceptGenerated, '^(react|expo)'],
+    ['^@/(navigation|screens|components|hooks|theme)/', servicesExceptGenerated, '^(react|expo)'],
   ),
 ]);

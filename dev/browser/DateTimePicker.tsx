@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { BUTTON_HEIGHT, FONTS, RADII, SPACING, TEXT_STYLES } from '@/constants/theme';
 import type { DateTimePickerProps } from '@/services/device/DateTimePicker';
 import { PickerSheet } from '@/services/device/PickerSheet';
-import { usePalette } from '@/services/device/usePalette';
+import { useColors } from '@/theme/useColors';
 
 export function BrowserDateTimePicker({
   mode,
@@ -14,7 +14,7 @@ export function BrowserDateTimePicker({
   onConfirm,
   onCancel,
 }: DateTimePickerProps) {
-  const colors = usePalette();
+  const colors = useColors();
   const inputRef = useRef<HTMLInputElement>(null);
 
   function confirmValidValue(): void {

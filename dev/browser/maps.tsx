@@ -4,7 +4,7 @@ import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { calculateMapRegion } from '@/services/device/mapRegion';
 import type { CentreMapProps, MapService } from '@/services/device/maps';
-import { usePalette } from '@/services/device/usePalette';
+import { useColors } from '@/theme/useColors';
 
 const PARKS_PATH =
   'M18 22q30-18 58-2t4 40-52 10T18 22ZM262 112q34-20 62 0t-4 44-56 2-2-46ZM214 8q22-10 36 4t-6 26-32-4 2-26Z';
@@ -17,7 +17,7 @@ const PIN_HEIGHT = 28;
 
 /** Decorative: it depicts no real location. */
 function MapBackground() {
-  const colors = usePalette();
+  const colors = useColors();
   return (
     <Svg viewBox="0 0 350 180" preserveAspectRatio="xMidYMid slice" style={styles.layer}>
       <Path d={PARKS_PATH} fill={colors.leaf} opacity={0.22} />
@@ -31,7 +31,7 @@ function MapBackground() {
 }
 
 function MapPin({ x, y, isSelected }: { x: number; y: number; isSelected: boolean }) {
-  const colors = usePalette();
+  const colors = useColors();
   const color = isSelected ? colors.primary : colors.chart;
   return (
     <G transform={`translate(${x} ${y}) scale(${isSelected ? 1.15 : 0.85})`}>
@@ -43,7 +43,7 @@ function MapPin({ x, y, isSelected }: { x: number; y: number; isSelected: boolea
 }
 
 function BrowserCentreMap({ centres, selectedCentreId }: CentreMapProps) {
-  const colors = usePalette();
+  const colors = useColors();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   if (centres.length === 0) {
     return null;

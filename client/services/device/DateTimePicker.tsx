@@ -5,9 +5,9 @@ import { type ComponentType, useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
 import type { CalendarDate } from '@/services/api/generated';
+import { useColors } from '@/theme/useColors';
 
 import { PickerSheet } from './PickerSheet';
-import { usePalette } from './usePalette';
 
 type PickerMode = 'date' | 'time';
 
@@ -51,7 +51,7 @@ function getNativeLimits({ min, max }: DateTimePickerProps) {
 
 function IosPicker(props: DateTimePickerProps) {
   const { mode, accessibilityLabel, onConfirm, onCancel } = props;
-  const colors = usePalette();
+  const colors = useColors();
   const [selection, setSelection] = useState(clampValue(props));
   return (
     <PickerSheet

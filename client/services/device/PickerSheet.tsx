@@ -3,8 +3,7 @@ import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING, TEXT_STYLES, TOUCH_TARGET } from '@/constants/theme';
-
-import { usePalette } from './usePalette';
+import { useColors } from '@/theme/useColors';
 
 interface PickerSheetProps {
   title: string;
@@ -35,7 +34,7 @@ function HeaderButton({ label, color, onPress }: HeaderButtonProps) {
 
 /** Adds Cancel and Done to a picker control that has no dialog of its own. */
 export function PickerSheet({ title, children, onConfirm, onCancel }: PickerSheetProps) {
-  const colors = usePalette();
+  const colors = useColors();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
   return (
     <Modal transparent aria-label={title} animationType="fade" onRequestClose={onCancel}>

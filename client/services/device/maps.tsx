@@ -3,9 +3,9 @@ import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 
 import type { Centre } from '@/services/api/generated';
+import { useColors } from '@/theme/useColors';
 
 import { calculateMapRegion } from './mapRegion';
-import { usePalette } from './usePalette';
 
 export interface CentreMapProps {
   centres: Centre[];
@@ -20,7 +20,7 @@ export interface MapService {
 }
 
 function CentreMap({ centres, selectedCentreId }: CentreMapProps) {
-  const colors = usePalette();
+  const colors = useColors();
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   if (centres.length === 0) {
     return null;
