@@ -100,3 +100,14 @@ test('does not reopen the Android dialog when a callback changes', () => {
 
   expect(DateTimePickerAndroid.open).not.toHaveBeenCalled();
 });
+
+if (Platform.OS === 'android') {
+  test('cancels when the dialog fails to open', () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    const { onCancel } = renderPicker();
+
+    getNativeProps()?.onError?.(new Error('not attached to an activity'));
+
+    expect(onCancel).toHaveBeenCalledTimes(1);
+  });
+}

@@ -88,6 +88,11 @@ function AndroidPicker(props: DateTimePickerProps) {
       ...getInitialOptions(),
       onValueChange: (_event, date) => handleConfirm(date),
       onDismiss: () => handleCancel(),
+      // Without a dialog the picker would stay mounted, and its field could not open it again.
+      onError(error) {
+        console.warn(`Failed to open the ${mode} picker`, error);
+        handleCancel();
+      },
     });
     return () => void DateTimePickerAndroid.dismiss(mode);
   }, [mode]);
