@@ -1,7 +1,7 @@
-import type { Diary } from '@/lib/cycle/diary';
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import type { Diary } from '@/lib/cycle/diary';
 import { AppError } from '@/lib/errors/AppError';
 import type { QueryState } from '@/lib/query/combineQueries';
 import type { CycleDay, Treatment, TreatmentLog } from '@/services/api/generated';

@@ -3,6 +3,7 @@ import type { Signal } from '@/services/call/signal';
 import type { CallEvent } from '@/services/call/types';
 import { createWebRtcCallService } from '@/services/call/webRtcCallService';
 import { createEventSocket } from '@/services/realtime/eventSocket';
+
 import { createFakeWebRtc } from './fakes/webRtc';
 import { createFakeWebSockets } from './fakes/webSocket';
 

@@ -43,6 +43,7 @@ const services: Host['services'] = {
 };
 
 export const host: Host = {
+  // playwright.config.ts stores the address of its own server here.
   apiUrl: localStorage.getItem('avensDev.apiUrl') ?? buildApiUrl(location.hostname),
   services,
 };

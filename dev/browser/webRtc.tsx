@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
+
 import type { CallStream, VideoViewProps } from '@/services/call/types';
 import type { WebRtcPrimitives } from '@/services/call/webRtcPrimitives';
 

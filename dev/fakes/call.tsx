@@ -1,5 +1,6 @@
 import Feather from '@expo/vector-icons/Feather';
 import { StyleSheet, View } from 'react-native';
+
 import { PALETTES } from '@/constants/theme';
 import { createCallStore } from '@/services/call/callStore';
 import type { CallService, CallStream, VideoViewProps } from '@/services/call/types';

@@ -1,7 +1,7 @@
+import { isLoggedDay, type DayFields } from '@/lib/cycle/loggedDay';
 import { compareByDate } from '@/lib/cycle/periods';
 import type { CalendarDate, CycleDay } from '@/services/api/generated';
 import { DayNoteSchema } from '@/services/api/generated/schemas.gen';
-import { isLoggedDay, type DayFields } from '@/lib/cycle/loggedDay';
 
 import { SkipLog } from './SkipLog';
 import type { HistoryFormat, ParsedHistory } from './types';

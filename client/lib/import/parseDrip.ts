@@ -1,4 +1,5 @@
 import type { DayFields } from '@/lib/cycle/loggedDay';
+
 import {
   type CsvRow,
   describeCell,

@@ -1,6 +1,6 @@
-import type { DayFields } from '@/lib/cycle/loggedDay';
 import { z } from 'zod';
 
+import type { DayFields } from '@/lib/cycle/loggedDay';
 import { countDaysBetween } from '@/lib/date/calendarDate';
 import { listDates } from '@/lib/date/listDates';
 

@@ -1,5 +1,6 @@
-import { isRunningOn, listOtherCourses } from './courses';
 import type { CalendarDate, Treatment, TreatmentLog } from '@/services/api/generated';
+
+import { isRunningOn, listOtherCourses } from './courses';
 
 export interface DayDose {
   treatment: Treatment;

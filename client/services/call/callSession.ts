@@ -1,5 +1,6 @@
 import type { CallAccess, ServerEvent } from '@/services/api/generated';
 import type { EventSocket } from '@/services/realtime/eventSocket';
+
 import { createNegotiation, type Negotiation } from './negotiation';
 import { parseSignal, type Signal } from './signal';
 import type { CallEndReason, CallStream, ConnectionStatus } from './types';

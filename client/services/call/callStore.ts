@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+
 import type { CallEndReason, CallService, CallState } from './types';
 
 const INITIAL_STATE: CallState = {

@@ -1,6 +1,7 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, RTCPeerConnection, RTCView, type MediaStream } from 'react-native-webrtc';
+
 import type { VideoViewProps } from './types';
 import type { WebRtcPrimitives } from './webRtcPrimitives';
 

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+
 import type { CallAccess } from '@/services/api/generated';
 import type { Unsubscribe } from '@/services/realtime/emitter';
 import type { EventSocket } from '@/services/realtime/eventSocket';

@@ -1,4 +1,5 @@
 import type { IceServer } from '@/services/api/generated';
+
 import type { CallService, CallStream } from './types';
 
 // The subset of the W3C WebRTC API that calls use.

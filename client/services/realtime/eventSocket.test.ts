@@ -1,4 +1,5 @@
 import { createFakeWebSockets } from '@/testing/fakes/webSocket';
+
 import { createEventSocket } from './eventSocket';
 
 function startEventSocket() {

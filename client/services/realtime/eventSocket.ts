@@ -1,4 +1,5 @@
 import type { ClientMessage, ServerEvent } from '@/services/api/generated';
+
 import { createEmitter, type Unsubscribe } from './emitter';
 
 const MIN_RETRY_DELAY_MS = 1000;

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import type { CallAccess } from '@/services/api/generated';
 import { createCallStore } from '@/services/call/callStore';
 import type { CallEndReason, CallService, VideoViewProps } from '@/services/call/types';
