@@ -15,4 +15,9 @@ const libProject = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/client/$1' },
 };
 
-module.exports = { projects: [libProject, ...platformProjects], testTimeout: 60_000 };
+module.exports = {
+  projects: [libProject, ...platformProjects],
+  testTimeout: 60_000,
+  // A worker otherwise grows to 2 GB, and can take longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '400MB',
+};
