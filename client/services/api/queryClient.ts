@@ -26,6 +26,7 @@ export function createQueryClient(): QueryClient {
         staleTime: 30_000,
         gcTime: Infinity,
       },
+      // Not 0: a pending mutation without an observer is polled at this interval.
       mutations: { networkMode: 'always', gcTime: 250 },
     },
   });
