@@ -5,9 +5,9 @@ import { type ComponentType, useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
 import type { CalendarDate } from '@/services/api/generated';
+import { useColors } from '@/theme/useColors';
 
 import { PickerSheet } from './PickerSheet';
-import { usePalette } from './usePalette';
 
 type PickerMode = 'date' | 'time';
 
@@ -51,7 +51,7 @@ function getNativeLimits({ min, max }: DateTimePickerProps) {
 
 function IosPicker(props: DateTimePickerProps) {
   const { mode, accessibilityLabel, onConfirm, onCancel } = props;
-  const colors = usePalette();
+  const colors = useColors();
   const [selection, setSelection] = useState(clampValue(props));
   return (
     <PickerSheet
@@ -88,6 +88,11 @@ function AndroidPicker(props: DateTimePickerProps) {
       ...getInitialOptions(),
       onValueChange: (_event, date) => handleConfirm(date),
       onDismiss: () => handleCancel(),
+      // Without a dialog the picker would stay mounted, and its field could not open it again.
+      onError(error) {
+        console.warn(`Failed to open the ${mode} picker`, error);
+        handleCancel();
+      },
     });
     return () => void DateTimePickerAndroid.dismiss(mode);
   }, [mode]);

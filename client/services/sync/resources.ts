@@ -1,4 +1,5 @@
 import type {
+  Api,
   CycleDay,
   CycleDayChange,
   Submission,
@@ -8,7 +9,8 @@ import type {
 } from '@/services/api/generated';
 import { TreatmentSchema } from '@/services/api/generated/schemas.gen';
 
-import type { Resource } from './types';
+import type { Resource, Stamped, UploadResult } from './types';
+import { isRefusal } from './uploadBatch';
 
 export type Draft = Pick<Submission, 'id' | 'kind' | 'versionId' | 'answers'>;
 
@@ -21,12 +23,14 @@ export const draftResource: Resource<Draft, Draft> = {
     ...draft,
     answers: { ...draft?.answers, ...change.answers },
   }),
-  listFields: (change) => Object.keys(change.answers),
+  subtractChange(change, laterChange) {
+    const answers = subtractProperties(change.answers, laterChange.answers);
+    return answers && { ...change, answers };
+  },
   async uploadChanges(api, changes) {
-    for (const { id, versionId, answers, updatedAt } of changes) {
-      await api.saveDraft({ path: { id }, body: { versionId, answers, updatedAt } });
-    }
-    return changes.map(() => ({}));
+    const results: UploadResult[] = [];
+    for (const change of changes) results.push(await uploadAnswers(api, change));
+    return results;
   },
   async pullItems(api) {
     const { data } = await api.listSubmissions({ query: { status: 'draft' } });
@@ -39,7 +43,10 @@ export const cycleDayResource: Resource<CycleDay, Omit<CycleDayChange, 'updatedA
   getKey: (day) => day.date,
   getPartition: getMonth,
   applyChange: (day, change) => ({ ...day, ...change }),
-  listFields: Object.keys,
+  subtractChange(change, laterChange) {
+    const fields = subtractProperties(change, laterChange);
+    return fields && { ...fields, date: change.date };
+  },
   uploadChanges: async (api, changes) =>
     (await api.saveCycleDays({ body: { changes } })).data.results,
   async pullItems(api, sinceVersion) {
@@ -57,7 +64,10 @@ export const treatmentResource: Resource<Treatment, Omit<TreatmentChange, 'updat
     const isComplete = TreatmentSchema.required.every((name) => name in fields);
     return isComplete ? (fields as Treatment) : undefined;
   },
-  listFields: Object.keys,
+  subtractChange(change, laterChange) {
+    const fields = subtractProperties(change, laterChange);
+    return fields && { ...fields, id: change.id };
+  },
   uploadChanges: async (api, changes) =>
     (await api.saveTreatments({ body: { changes } })).data.results,
   async pullItems(api, sinceVersion) {
@@ -71,7 +81,8 @@ export const treatmentLogResource: Resource<TreatmentLog, TreatmentLog> = {
   getKey: (log) => `${log.treatmentId} ${log.date}`,
   getPartition: getMonth,
   applyChange: (_log, change) => change,
-  listFields: Object.keys,
+  // Every change holds the whole record.
+  subtractChange: () => undefined,
   uploadChanges: async (api, changes) =>
     (await api.saveTreatmentLogs({ body: { changes } })).data.results,
   async pullItems(api, sinceVersion) {
@@ -80,6 +91,29 @@ export const treatmentLogResource: Resource<TreatmentLog, TreatmentLog> = {
   },
 };
 
+/** Each change of a draft is a request of its own, whose refusal says nothing about the others. */
+async function uploadAnswers(
+  api: Api,
+  { id, versionId, answers, updatedAt }: Stamped<Draft>,
+): Promise<UploadResult> {
+  try {
+    await api.saveDraft({ path: { id }, body: { versionId, answers, updatedAt } });
+    return {};
+  } catch (error) {
+    if (isRefusal(error)) return { code: error.code };
+    throw error;
+  }
+}
+
 function getMonth({ date }: { date: string }): string {
   return date.slice(0, 'YYYY-MM'.length);
+}
+
+/** The properties of `values` that `excludedValues` lacks; undefined when there is none. */
+function subtractProperties<Value>(
+  values: Record<string, Value>,
+  excludedValues: object,
+): Record<string, Value> | undefined {
+  const entries = Object.entries(values).filter(([name]) => !(name in excludedValues));
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }
