@@ -34,18 +34,18 @@ export function hasReachedBookingLimit(appointments: Appointment[], now: number)
   return futureAppointments.length >= MAX_FUTURE_APPOINTMENTS;
 }
 
-/** A future appointment that its midwife cancelled, unless the patient has made a later booking. */
+/** A future appointment that its midwife cancelled, unless the patient has booked since. */
 export function findAppointmentToRebook(
   appointments: Appointment[],
   now: number,
 ): Appointment | undefined {
   return appointments.find(
-    ({ cancelledBy, joinClosesAt, createdAt }) =>
+    ({ cancelledBy, joinClosesAt, createdAt, cancelledAt = createdAt }) =>
       cancelledBy === 'midwife' &&
       now <= Date.parse(joinClosesAt) &&
       !appointments.some(
         (other) =>
-          other.status !== 'cancelled' && Date.parse(other.createdAt) > Date.parse(createdAt),
+          other.status !== 'cancelled' && Date.parse(other.createdAt) > Date.parse(cancelledAt),
       ),
   );
 }

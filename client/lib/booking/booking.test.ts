@@ -64,14 +64,25 @@ test('an appointment that has started does not count towards the limit', () => {
   expect(hasReachedBookingLimit(appointments, Date.parse(appointment.startsAt))).toBe(false);
 });
 
-test("a midwife's cancellation needs no rebooking after a later booking", () => {
-  const appointments = [
-    createAppointment({ status: 'cancelled', cancelledBy: 'midwife' }),
-    createAppointment({ createdAt: '2027-01-19T12:00:00Z' }),
-  ];
+test.each([
+  ['before', '2027-01-19T11:00:00Z', 'cancelled'],
+  ['after', '2027-01-19T13:00:00Z', undefined],
+])(
+  "with a booking made %s a midwife's cancellation, at %s, the one to rebook is %s",
+  (_, createdAt, expected) => {
+    const appointments = [
+      createAppointment({
+        id: 'cancelled',
+        status: 'cancelled',
+        cancelledBy: 'midwife',
+        cancelledAt: '2027-01-19T12:00:00Z',
+      }),
+      createAppointment({ createdAt }),
+    ];
 
-  expect(findAppointmentToRebook(appointments, Date.parse('2027-01-20'))).toBeUndefined();
-});
+    expect(findAppointmentToRebook(appointments, Date.parse('2027-01-20'))?.id).toBe(expected);
+  },
+);
 
 test.each([
   ['2027-01-21T10:29:00Z', false],
