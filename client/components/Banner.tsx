@@ -1,13 +1,13 @@
 import { RADII, SPACING, type Tone, TONES } from '@/constants/theme';
 import { getErrorCode } from '@/lib/errors/AppError';
 import { getErrorMessage } from '@/lib/errors/getErrorMessage';
+import { useColors } from '@/theme/useColors';
 
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 import { useAnnouncement } from './useAnnouncement';
-import { useColors } from './useColors';
 
 interface BannerProps {
   message: string;

@@ -1,11 +1,11 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { BUTTON_HEIGHT, type ColorToken, RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useColors } from './useColors';
 
 type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'plainOnHero' | 'destructive';
 

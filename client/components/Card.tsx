@@ -1,7 +1,7 @@
 import { type ColorToken, RADII, SPACING } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 import { Column, type LayoutProps } from './Layout';
-import { useColors } from './useColors';
 
 export function Card({
   background = 'surface',

@@ -1,12 +1,12 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 import { playSelectionHaptic } from './haptics';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useColors } from './useColors';
 
 interface ChipProps {
   label: string;

@@ -1,9 +1,9 @@
 import { RADII, type Tone, TONES } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
-import { useColors } from './useColors';
 
 interface DiscProps {
   icon?: IconName;

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 
 import { BUTTON_HEIGHT, RADII, SPACING } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 import { Column } from './Layout';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
-import { useColors } from './useColors';
 
 export interface FieldProps {
   label: string;

@@ -1,8 +1,7 @@
 import Feather from '@expo/vector-icons/Feather';
 
 import type { ColorToken } from '@/constants/theme';
-
-import { useColors } from './useColors';
+import { useColors } from '@/theme/useColors';
 
 export type IconName = keyof typeof Feather.glyphMap;
 

@@ -1,8 +1,8 @@
 import { type ColorToken, RADII, TOUCH_TARGET } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { useColors } from './useColors';
 
 interface IconButtonProps {
   icon: IconName;

@@ -2,9 +2,9 @@ import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 import { Card } from './Card';
-import { useColors } from './useColors';
 
 /** A card that draws a divider between its children, which are usually ListRows. */
 export function ListCard({ children }: { children: ReactNode }) {

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
 import { RADII, SPACING, TONES } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 import { playSelectionHaptic } from './haptics';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useColors } from './useColors';
 
 interface OptionCardProps {
   label: string;

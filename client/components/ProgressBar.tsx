@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { type ColorToken, RADII } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
-import { useColors } from './useColors';
 import { useTransitionStyle } from './useTransitionStyle';
 
 export interface ProgressBarProps {

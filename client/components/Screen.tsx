@@ -13,9 +13,9 @@ import {
 } from 'react-native-keyboard-controller';
 
 import { BUTTON_HEIGHT, SCREEN_PADDING, SPACING } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 import { type FrameProps, ScreenFrame } from './ScreenFrame';
-import { useColors } from './useColors';
 import { useScrollEdges } from './useScrollEdges';
 
 interface ScreenProps extends FrameProps {

@@ -6,8 +6,8 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SCREEN_PADDING, SPACING } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
-import { useColors } from './useColors';
 import type { ScrollEdges } from './useScrollEdges';
 
 type ScrollRef = Parameters<typeof useScrollToTop>[0];

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 import { playSelectionHaptic } from './haptics';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useColors } from './useColors';
 
 interface SegmentedControlProps<Value extends string> {
   /** In display order. */

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { RADII } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 import { Column } from './Layout';
-import { useColors } from './useColors';
 
 /** Stands in for loading content with one block per card, of that card's height. */
 export function Skeleton({ heights, isOnHero }: { heights: number[]; isOnHero?: boolean }) {

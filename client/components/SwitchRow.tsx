@@ -1,10 +1,10 @@
 import { Switch } from 'react-native';
 
 import type { Tone } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
-import { useColors } from './useColors';
 
 interface SwitchRowProps {
   title: string;

@@ -1,9 +1,9 @@
 import { RADII, SPACING, type Tone, TONES } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
-import { useColors } from './useColors';
 
 export interface TagProps {
   label: string;

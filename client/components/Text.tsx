@@ -1,8 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorToken, FONTS, TEXT_STYLES } from '@/constants/theme';
-
-import { useColors } from './useColors';
+import { useColors } from '@/theme/useColors';
 
 type TextVariant = keyof typeof TEXT_STYLES;
 

@@ -3,12 +3,12 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { FONTS, SPACING } from '@/constants/theme';
 import { countCodePoints } from '@/lib/text/countCodePoints';
+import { useColors } from '@/theme/useColors';
 
 import { Field, type FieldProps, useInputBoxStyle } from './Field';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
-import { useColors } from './useColors';
 
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   value: string;

@@ -37,7 +37,7 @@ export function useSaveDay() {
 }
 
 /** Writes each keystroke to disk, and requests the upload once, on unmount. */
-export function useSaveNoteMutation(date: CalendarDate) {
+export function useSaveDayNoteMutation(date: CalendarDate) {
   const { sync } = useAccount();
   const mutation = useMutation({
     mutationFn: (text: string) =>

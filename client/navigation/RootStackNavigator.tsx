@@ -5,12 +5,12 @@ import {
 } from '@react-navigation/native';
 import { useColorScheme } from 'react-native';
 
-import { useColors } from '@/components/useColors';
 import { ProfileSetupScreen } from '@/screens/auth/ProfileSetupScreen';
 import { SignInCodeScreen } from '@/screens/auth/SignInCodeScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 import { PrivacyNoticeScreen } from '@/screens/settings/PrivacyNoticeScreen';
 import type { User } from '@/services/api/generated';
+import { useColors } from '@/theme/useColors';
 
 import { PatientTabNavigator } from './PatientTabNavigator';
 import { callRoutes } from './routes/callRoutes';

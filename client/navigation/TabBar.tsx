@@ -6,8 +6,8 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useColors } from '@/components/useColors';
 import { RADII, SPACING } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 import type { MidwifeTabParamList, PatientTabParamList } from './types';
 

@@ -1,4 +1,3 @@
-import { getRelativeDate } from '../support/tracking';
 import { randomUUID } from 'node:crypto';
 
 import { expect, type Page, test } from '@playwright/test';
@@ -7,6 +6,7 @@ import { buildSummaryHtml } from '@/lib/pdf/buildSummaryHtml';
 import { createPdfInput, createTenYearRecord } from '@/testing/fixtures/pdf';
 
 import { getButton, goBack, signIn } from '../support/app';
+import { getRelativeDate } from '../support/tracking';
 import {
   chooseFile,
   downloadSummaryHtml,

@@ -1,9 +1,9 @@
-import { getRelativeDate } from '../support/tracking';
 import { expect, test } from '@playwright/test';
 
 import { createPeriodDays } from '@/testing/cycleDays';
 
 import { getButton, getText, signIn } from '../support/app';
+import { getRelativeDate } from '../support/tracking';
 import { chooseFile, openImportScreen } from '../support/transfer';
 import { createSubscriber } from '../support/users';
 

@@ -1,4 +1,3 @@
-import { getRelativeDate } from '../support/tracking';
 import { test } from '@playwright/test';
 
 import { buildSummaryHtml } from '@/lib/pdf/buildSummaryHtml';
@@ -7,6 +6,7 @@ import { createPdfInput, createTenYearRecord } from '@/testing/fixtures/pdf';
 
 import { getButton, getText, signIn } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { getRelativeDate } from '../support/tracking';
 import {
   chooseFile,
   downloadSummaryHtml,

@@ -1,7 +1,7 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { useColors } from '@/components/useColors';
 import type { ColorToken } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 import { FlowerShape } from './Flower';
 

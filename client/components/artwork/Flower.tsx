@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { useColors } from '@/components/useColors';
 import { useTransitionStyle } from '@/components/useTransitionStyle';
 import { FLOWER_VIEW_BOX, PETAL_ANGLES, PETAL_PATH } from '@/constants/flower';
+import { useColors } from '@/theme/useColors';
 
 /** The logo as an SVG group, about 100 units wide and centered on the origin. */
 export function FlowerShape({

@@ -1,7 +1,7 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { useColors } from '@/components/useColors';
 import { useIsCompact } from '@/components/useIsCompact';
+import { useColors } from '@/theme/useColors';
 
 import { LEAF_PATH } from './Bouquet';
 import { FlowerShape } from './Flower';

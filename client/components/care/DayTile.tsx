@@ -4,11 +4,11 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { playSelectionHaptic } from '@/components/haptics';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useColors } from '@/components/useColors';
 import { RADII, SPACING } from '@/constants/theme';
 import { toLocalDate } from '@/lib/date/calendarDate';
 import { formatDate } from '@/lib/date/formatDate';
 import type { CalendarDate } from '@/services/api/generated';
+import { useColors } from '@/theme/useColors';
 
 const MAX_DENSE_FONT_SCALE = 1.3;
 

@@ -1,7 +1,7 @@
 import { Text as SvgText, type TextAnchor } from 'react-native-svg';
 
-import { useColors } from '@/components/useColors';
 import { FONTS } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 const FONT_SIZE = 11;
 const BASELINE_OFFSET = 4;

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { useColors } from '@/components/useColors';
 import type { ColorToken } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 interface LegendItemProps {
   label: string;

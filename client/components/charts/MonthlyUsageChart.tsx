@@ -2,9 +2,9 @@ import { View } from 'react-native';
 
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { useColors } from '@/components/useColors';
 import { formatDate } from '@/lib/date/formatDate';
 import type { MonthlyUsage } from '@/lib/trends/treatments';
+import { useColors } from '@/theme/useColors';
 
 const MAX_BAR_HEIGHT = 56;
 const MIN_BAR_HEIGHT = 2;

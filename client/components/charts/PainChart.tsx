@@ -3,10 +3,10 @@ import { type GestureResponderEvent, View } from 'react-native';
 import Svg, { Circle, G, Line, Rect } from 'react-native-svg';
 
 import { Row } from '@/components/Layout';
-import { useColors } from '@/components/useColors';
 import { formatDate } from '@/lib/date/formatDate';
 import { buildPainChartGeometry, findDayIndex } from '@/lib/summary/chartGeometry';
 import type { PainPoint } from '@/lib/trends/trends';
+import { useColors } from '@/theme/useColors';
 
 import { AxisLabel } from './AxisLabel';
 import { LegendItem } from './LegendItem';

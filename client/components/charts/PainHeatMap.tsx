@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Rect } from 'react-native-svg';
 
 import { Row } from '@/components/Layout';
-import { useColors } from '@/components/useColors';
 import { formatDate } from '@/lib/date/formatDate';
 import { countHeatMapColumns, getPainOpacity } from '@/lib/summary/chartGeometry';
 import { describeHeatMapRow } from '@/lib/summary/heatMapText';
 import type { HeatMapRow } from '@/lib/trends/heatMap';
+import { useColors } from '@/theme/useColors';
 
 import { AxisLabel } from './AxisLabel';
 import { LegendItem } from './LegendItem';

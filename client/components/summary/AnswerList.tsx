@@ -1,6 +1,6 @@
-import { ListSection } from '@/components/ListSection';
-import { Column, Row } from '@/components/Layout';
 import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { ListSection } from '@/components/ListSection';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SPACING } from '@/constants/theme';

@@ -4,7 +4,6 @@ import { ChartCard } from '@/components/charts/ChartCard';
 import { EmptyChartCard } from '@/components/charts/EmptyChartCard';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { useColors } from '@/components/useColors';
 import { RADII, SPACING } from '@/constants/theme';
 import { type Cycle, RECENT_CYCLE_COUNT } from '@/lib/cycle/cycles';
 import { MAX_CYCLE_LENGTH, MIN_CYCLE_LENGTH } from '@/lib/cycle/periods';
@@ -12,6 +11,7 @@ import type { CycleSummary } from '@/lib/cycle/summary';
 import { formatDate } from '@/lib/date/formatDate';
 import { describeLastPeriod } from '@/lib/summary/cycleText';
 import { formatCount } from '@/lib/text/formatCount';
+import { useColors } from '@/theme/useColors';
 
 import { ExpandableList } from './ExpandableList';
 

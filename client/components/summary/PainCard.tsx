@@ -8,7 +8,6 @@ import { playSelectionHaptic } from '@/components/haptics';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { useColors } from '@/components/useColors';
 import { RADII, SPACING } from '@/constants/theme';
 import { formatDate } from '@/lib/date/formatDate';
 import {
@@ -20,6 +19,7 @@ import {
 import { TREND_DAY_COUNT } from '@/lib/trends/figures';
 import type { PainPoint, Trends } from '@/lib/trends/trends';
 import type { CalendarDate } from '@/services/api/generated';
+import { useColors } from '@/theme/useColors';
 
 export function PainCard({ trends }: { trends: Trends }) {
   const { painSeries, isCurrent } = trends;

@@ -1,4 +1,3 @@
-import type { Trends } from '@/lib/trends/trends';
 import { PAIN_LOCATION_LABELS, SYMPTOM_LABELS } from '@/constants/tracking';
 import { formatDate } from '@/lib/date/formatDate';
 import {
@@ -12,6 +11,7 @@ import { formatCount, selectNoun } from '@/lib/text/formatCount';
 import { TREND_DAY_COUNT } from '@/lib/trends/figures';
 import { compareSymptomShares } from '@/lib/trends/symptomComparison';
 import type { SymptomCount, SymptomShare } from '@/lib/trends/symptoms';
+import type { Trends } from '@/lib/trends/trends';
 
 import {
   joinParts,

@@ -1,4 +1,3 @@
-import { createRecord } from '@/testing/fixtures/record';
 import { findPeriods } from '@/lib/cycle/periods';
 import { summarizeCycles } from '@/lib/cycle/summary';
 import { buildPainHeatMap } from '@/lib/trends/heatMap';
@@ -6,6 +5,7 @@ import { calculateTreatmentInsight } from '@/lib/trends/treatments';
 import { calculateTrends } from '@/lib/trends/trends';
 import { createDays, createPeriodDays } from '@/testing/cycleDays';
 import { createAppointment } from '@/testing/fixtures/care';
+import { createRecord } from '@/testing/fixtures/record';
 import { createTreatment } from '@/testing/fixtures/tracking';
 
 import { listCycleStats } from './cycleText';

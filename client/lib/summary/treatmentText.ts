@@ -1,9 +1,7 @@
 import { TREATMENT_SCHEDULE_LABELS } from '@/constants/tracking';
 import { formatDate } from '@/lib/date/formatDate';
 import { formatWeekday } from '@/lib/date/weekday';
-
 import { getDoseWeekday } from '@/lib/treatment/schedule';
-
 import type { ComparisonSide, TreatmentInsight } from '@/lib/trends/treatments';
 import type { Treatment } from '@/services/api/generated';
 

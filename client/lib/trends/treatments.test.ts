@@ -1,6 +1,6 @@
+import { createDays } from '@/testing/cycleDays';
 import { createRecord } from '@/testing/fixtures/record';
 import { createTreatment, createTreatmentLog } from '@/testing/fixtures/tracking';
-import { createDays } from '@/testing/cycleDays';
 
 import { calculateTreatmentInsight } from './treatments';
 

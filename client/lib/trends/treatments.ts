@@ -1,13 +1,13 @@
-import type { Diary } from '@/lib/cycle/diary';
-import { listOtherCourses } from '@/lib/treatment/courses';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 
+import type { Diary } from '@/lib/cycle/diary';
 import {
   addCalendarDays,
   countDaysBetween,
   toCalendarDate,
   toLocalDate,
 } from '@/lib/date/calendarDate';
+import { listOtherCourses } from '@/lib/treatment/courses';
 import type { CalendarDate, CycleDay, Treatment } from '@/services/api/generated';
 
 import {

@@ -10,7 +10,6 @@ import { Column, Row } from '@/components/Layout';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
-import { useColors } from '@/components/useColors';
 import { useIsCompact } from '@/components/useIsCompact';
 import { RADII, SCREEN_PADDING, SPACING } from '@/constants/theme';
 import { useHasPassed } from '@/hooks/useClock';
@@ -20,6 +19,7 @@ import { useUser } from '@/hooks/useUser';
 import { formatDate } from '@/lib/date/formatDate';
 import type { Appointment } from '@/services/api/generated';
 import type { CallState } from '@/services/call/types';
+import { useColors } from '@/theme/useColors';
 
 import { CallControls } from './CallControls';
 

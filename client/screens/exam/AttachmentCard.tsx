@@ -6,7 +6,6 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Layout';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
-import { useColors } from '@/components/useColors';
 import {
   useAddAttachmentMutation,
   useDeleteAttachmentMutation,
@@ -17,6 +16,7 @@ import { getErrorCode } from '@/lib/errors/AppError';
 import { formatFileSize } from '@/lib/text/formatFileSize';
 import type { Attachment, Exam } from '@/services/api/generated';
 import { AttachmentSchema } from '@/services/api/generated/schemas.gen';
+import { useColors } from '@/theme/useColors';
 
 const MAX_SIZE_TEXT = formatFileSize(AttachmentSchema.properties.sizeBytes.maximum);
 

@@ -5,9 +5,9 @@ import { Disc } from '@/components/Disc';
 import type { IconName } from '@/components/Icon';
 import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { useColors } from '@/components/useColors';
 import { useIsCompact } from '@/components/useIsCompact';
 import type { ColorToken } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 const RING_RADIUS = 52;
 const DOT_RADIUS = 3.6;

@@ -1,6 +1,3 @@
-import type { CalendarDate } from '@/services/api/generated';
-import { formatDate } from '@/lib/date/formatDate';
-import { parseDateCell } from '@/lib/import/dates';
 import { useState } from 'react';
 
 import { ErrorBanner } from '@/components/Banner';
@@ -9,8 +6,11 @@ import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
 import { OptionCard } from '@/components/OptionCard';
 import { Screen } from '@/components/Screen';
+import { formatDate } from '@/lib/date/formatDate';
+import { parseDateCell } from '@/lib/import/dates';
 import { describeImportFailure } from '@/lib/import/messages';
 import type { DateOrder, ImportFailure } from '@/lib/import/types';
+import type { CalendarDate } from '@/services/api/generated';
 
 const OPTIONS: { dateOrder: DateOrder; label: string }[] = [
   { dateOrder: 'day_first', label: 'Day first' },

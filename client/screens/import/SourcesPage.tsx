@@ -1,11 +1,10 @@
-import { ChipRadioGroup } from '@/components/ChipRadioGroup';
 import { useState } from 'react';
 
 import { Illustration } from '@/components/artwork/Illustration';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-
+import { ChipRadioGroup } from '@/components/ChipRadioGroup';
 import { Disc } from '@/components/Disc';
 import { SectionTitle } from '@/components/Heading';
 import { Column, Row } from '@/components/Layout';

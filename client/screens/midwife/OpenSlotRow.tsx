@@ -3,13 +3,13 @@ import { ActivityIndicator } from 'react-native';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
-import { useColors } from '@/components/useColors';
 import { MODE_ICONS } from '@/constants/care';
 import { SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useCentresQuery } from '@/hooks/useCentres';
 import { useServices } from '@/hooks/useServices';
 import { formatDate } from '@/lib/date/formatDate';
 import type { Slot } from '@/services/api/generated';
+import { useColors } from '@/theme/useColors';
 
 import { formatMode } from './appointmentTexts';
 

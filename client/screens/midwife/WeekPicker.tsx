@@ -4,11 +4,11 @@ import { DayTile } from '@/components/care/DayTile';
 import { IconButton } from '@/components/IconButton';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { useColors } from '@/components/useColors';
 import { RADII, SPACING } from '@/constants/theme';
 import { formatDate } from '@/lib/date/formatDate';
 import type { Week } from '@/lib/schedule/week';
 import type { CalendarDate } from '@/services/api/generated';
+import { useColors } from '@/theme/useColors';
 
 interface DayState {
   isSelected: boolean;

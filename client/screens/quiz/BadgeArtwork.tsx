@@ -1,7 +1,7 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { useColors } from '@/components/useColors';
 import type { Badge, BadgeRule } from '@/services/api/generated';
+import { useColors } from '@/theme/useColors';
 
 const SCALLOP_ANGLES = Array.from({ length: 12 }, (_, index) => index * 30);
 

@@ -7,10 +7,10 @@ import { Column } from '@/components/Layout';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useColors } from '@/components/useColors';
 import { useIsCompact } from '@/components/useIsCompact';
 import { RADII, SPACING, TONES } from '@/constants/theme';
 import type { Quiz } from '@/services/api/generated';
+import { useColors } from '@/theme/useColors';
 
 import { TOPICS } from './topics';
 

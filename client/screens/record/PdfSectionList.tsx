@@ -1,7 +1,7 @@
-import { useIsCompact } from '@/components/useIsCompact';
 import type { IconName } from '@/components/Icon';
 import { ListCard } from '@/components/ListCard';
 import { SwitchRow } from '@/components/SwitchRow';
+import { useIsCompact } from '@/components/useIsCompact';
 import type { PdfOptions, PdfSection } from '@/lib/pdf/types';
 
 const SECTION_ROWS: { section: PdfSection; icon: IconName; title: string; subtitle: string }[] = [

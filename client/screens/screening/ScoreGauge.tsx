@@ -4,9 +4,9 @@ import Svg, { Path } from 'react-native-svg';
 
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { useColors } from '@/components/useColors';
 import { DURATIONS_MS, RADII } from '@/constants/theme';
 import type { BandCuts } from '@/services/api/generated';
+import { useColors } from '@/theme/useColors';
 
 const MAX_SCORE = 100;
 const RADIUS = 110;

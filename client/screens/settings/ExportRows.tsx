@@ -3,10 +3,10 @@ import { ActivityIndicator } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
-import { useColors } from '@/components/useColors';
 import { useDownloadDataMutation, useExportDiaryMutation } from '@/hooks/useAccountData';
 import { useTrackingQuery } from '@/hooks/useTracking';
 import { isLoggedDay } from '@/lib/cycle/loggedDay';
+import { useColors } from '@/theme/useColors';
 
 import { RowError } from './RowError';
 

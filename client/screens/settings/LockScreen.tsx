@@ -9,9 +9,9 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { useColors } from '@/components/useColors';
 import { SCREEN_PADDING, SPACING } from '@/constants/theme';
 import { useAccountLock } from '@/hooks/useAccountLock';
+import { useColors } from '@/theme/useColors';
 
 import { SignOutButton } from './SignOutButton';
 

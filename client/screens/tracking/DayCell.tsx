@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useColors } from '@/components/useColors';
 import { useIsCompact } from '@/components/useIsCompact';
 import type { ColorToken } from '@/constants/theme';
 import { FLOW_LABELS } from '@/constants/tracking';
@@ -12,6 +11,7 @@ import { isBleedingDay } from '@/lib/cycle/periods';
 import { formatDate } from '@/lib/date/formatDate';
 import { formatCount } from '@/lib/text/formatCount';
 import type { CalendarDate, CycleDay } from '@/services/api/generated';
+import { useColors } from '@/theme/useColors';
 
 import { DayMark } from './DayMark';
 

@@ -1,7 +1,7 @@
-import { ChipRadioGroup } from '@/components/ChipRadioGroup';
 import { useNavigation } from '@react-navigation/native';
 
 import { Chip } from '@/components/Chip';
+import { ChipRadioGroup } from '@/components/ChipRadioGroup';
 import { Row } from '@/components/Layout';
 import {
   ACTIVITY_IMPACT_LABELS,

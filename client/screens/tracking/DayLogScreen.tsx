@@ -1,4 +1,3 @@
-import { NewDayBanner } from './NewDayBanner';
 import { useState } from 'react';
 
 import { ErrorBanner } from '@/components/Banner';
@@ -6,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
 import { useToday } from '@/hooks/useClock';
-import { useSaveDay, useSaveNoteMutation } from '@/hooks/useDayLog';
+import { useSaveDay, useSaveDayNoteMutation } from '@/hooks/useDayLog';
 import { useDiscardPrompt } from '@/hooks/useFormExit';
 import { useServices } from '@/hooks/useServices';
 import { usePremiumGate } from '@/hooks/useSubscription';
@@ -23,6 +22,7 @@ import { DayNoteSchema } from '@/services/api/generated/schemas.gen';
 import { DayLogFields } from './DayLogFields';
 import { DayLogHeader } from './DayLogHeader';
 import { LogSection } from './LogSection';
+import { NewDayBanner } from './NewDayBanner';
 import { RenewalBanner } from './RenewalBanner';
 import { Sheet } from './Sheet';
 
@@ -43,7 +43,7 @@ function DayLog({ date }: { date: CalendarDate }) {
   const cycleDays = useCycleDays();
   const doses = listDayDoses(useTreatments(), useTreatmentLogs(), date);
   const { saveDay, status, error } = useSaveDay();
-  const noteMutation = useSaveNoteMutation(date);
+  const noteMutation = useSaveDayNoteMutation(date);
   // Held apart from the store, which rolls a change back when its write fails.
   const [typedNote, setTypedNote] = useState<string>();
   useDiscardPrompt(noteMutation.isError);

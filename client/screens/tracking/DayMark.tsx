@@ -2,7 +2,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import { useColors } from '@/components/useColors';
+import { useColors } from '@/theme/useColors';
 
 const MARK_LABELS = {
   period: 'Period',

@@ -5,10 +5,10 @@ import { playSelectionHaptic } from '@/components/haptics';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useColors } from '@/components/useColors';
 import { RADII, SPACING } from '@/constants/theme';
 import { FLOW_LABELS, FLOWS } from '@/constants/tracking';
 import type { Flow } from '@/services/api/generated';
+import { useColors } from '@/theme/useColors';
 
 import { LogSection } from './LogSection';
 

@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { playSelectionHaptic } from '@/components/haptics';

@@ -6,9 +6,9 @@ import { playSelectionHaptic } from '@/components/haptics';
 import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useColors } from '@/components/useColors';
 import { RADII, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { PAIN_DESCRIPTIONS } from '@/constants/tracking';
+import { useColors } from '@/theme/useColors';
 
 import { LogSection } from './LogSection';
 

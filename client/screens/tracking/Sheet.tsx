@@ -5,8 +5,8 @@ import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/Layout';
-import { useColors } from '@/components/useColors';
 import { RADII, SPACING } from '@/constants/theme';
+import { useColors } from '@/theme/useColors';
 
 /** iOS presents a modal route as a sheet. Android's fills the window, so this draws the shape. */
 export function Sheet({ children }: { children: ReactNode }) {

@@ -6,7 +6,6 @@ import { Row } from '@/components/Layout';
 import { ListRow } from '@/components/ListRow';
 import { Tag } from '@/components/Tag';
 import { Touchable } from '@/components/Touchable';
-
 import { formatTimeOfDay } from '@/lib/date/formatDate';
 import { describeSchedule, describeTreatmentDates } from '@/lib/summary/treatmentText';
 import { getActiveReminderTime } from '@/lib/treatment/schedule';

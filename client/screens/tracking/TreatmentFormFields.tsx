@@ -1,20 +1,19 @@
-import { ChipRadioGroup } from '@/components/ChipRadioGroup';
-import { ListCard } from '@/components/ListCard';
-import { useToday } from '@/hooks/useClock';
 import { Chip } from '@/components/Chip';
+import { ChipRadioGroup } from '@/components/ChipRadioGroup';
 import { DateTimeField } from '@/components/DateTimeField';
 import { Field } from '@/components/Field';
 import { Column, Row } from '@/components/Layout';
-import { SwitchRow } from '@/components/SwitchRow';
+import { ListCard } from '@/components/ListCard';
 import { ReminderHint } from '@/components/ReminderHint';
+import { SwitchRow } from '@/components/SwitchRow';
 import { TextField } from '@/components/TextField';
 import { TREATMENT_SCHEDULE_LABELS, TREATMENT_SCHEDULES } from '@/constants/tracking';
+import { useToday } from '@/hooks/useClock';
 import { useFirstWeekday } from '@/hooks/useFirstWeekday';
 import { useReminderPermission } from '@/hooks/useReminderPermission';
 import { useServices } from '@/hooks/useServices';
 import { formatWeekday, listWeekdays } from '@/lib/date/weekday';
 import type { TreatmentForm } from '@/lib/treatment/treatmentForm';
-
 import { DoseSchema, TreatmentNameSchema } from '@/services/api/generated/schemas.gen';
 
 const DEFAULT_REMINDER_TIME = '08:00';

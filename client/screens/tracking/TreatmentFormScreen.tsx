@@ -1,4 +1,3 @@
-import { listOtherCourses } from '@/lib/treatment/courses';
 import { useState } from 'react';
 
 import { Banner, ErrorBanner } from '@/components/Banner';
@@ -13,6 +12,7 @@ import { useServices } from '@/hooks/useServices';
 import { useIsEntitled, usePremiumGate } from '@/hooks/useSubscription';
 import { useTrackingQuery, useTreatments } from '@/hooks/useTracking';
 import { selectById } from '@/lib/query/selectById';
+import { listOtherCourses } from '@/lib/treatment/courses';
 import {
   buildTreatmentFields,
   isStopOnly,

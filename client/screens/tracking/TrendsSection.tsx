@@ -1,4 +1,3 @@
-import { buildDiarySummary } from '@/lib/summary/healthSummary';
 import { useNavigation } from '@react-navigation/native';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -7,6 +6,7 @@ import { useToday } from '@/hooks/useClock';
 import { usePremiumGate } from '@/hooks/useSubscription';
 import type { Diary } from '@/lib/cycle/diary';
 import { isLoggedDay } from '@/lib/cycle/loggedDay';
+import { buildDiarySummary } from '@/lib/summary/healthSummary';
 
 export function TrendsSection(diary: Diary) {
   const navigation = useNavigation();

@@ -169,7 +169,7 @@ test('the hint in the list opens the system settings', async () => {
 
   await pressButton('Open settings');
 
-  expect(services.reminders.openSettings).toHaveBeenCalledTimes(1);
+  expect(services.links.openSettings).toHaveBeenCalledTimes(1);
 });
 
 describe('with an expired subscription', () => {
