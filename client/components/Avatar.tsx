@@ -10,7 +10,9 @@ interface AvatarProps {
 
 export function Avatar({ name = '', ...props }: AvatarProps) {
   const initials = name
-    .split(' ', 2)
+    .trim()
+    .split(/\s+/)
+    .filter((_word, index, words) => index === 0 || index === words.length - 1)
     .map(([firstCharacter]) => firstCharacter)
     .join('')
     .toUpperCase();
