@@ -3,6 +3,7 @@ import type { Band, QuestionnaireKind } from '@/services/api/generated';
 import type { Tone } from './theme';
 
 export const DISCLAIMER = 'This is a screening aid, not a diagnosis.';
+export const SCORES_DISCLAIMER = 'Scores are a screening aid, not a diagnosis.';
 
 export const QUESTIONNAIRE_NAMES: Record<QuestionnaireKind, string> = {
   wellness: 'Wellness test',

@@ -94,7 +94,7 @@ function ConsultationDetails({ appointment }: { appointment: Appointment }) {
         )}
       </AppointmentDetails>
       {note ? <ConsultationNoteCard appointment={appointment} /> : null}
-      {patient?.latestResult && <Disclaimer />}
+      {patient?.latestResult && <Disclaimer isAboutScores />}
       {isBooked && <SecondaryActions appointment={appointment} />}
     </>
   );

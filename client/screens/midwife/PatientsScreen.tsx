@@ -54,7 +54,7 @@ export function PatientsScreen() {
       data={matches}
       keyExtractor={({ patient }) => patient.id}
       renderItem={({ item }) => <PatientCard item={item} />}
-      ListFooterComponent={matches.length > 0 ? <Disclaimer /> : null}
+      ListFooterComponent={matches.length > 0 ? <Disclaimer isAboutScores /> : null}
       ListEmptyComponent={
         <QueryBoundary query={patientsQuery} skeleton={[52, 76, 76, 76]}>
           {() =>

@@ -109,7 +109,7 @@ export function ScheduleScreen({ navigation, route }: ScheduleScreenProps) {
           />
         )
       }
-      ListFooterComponent={selectedDay?.appointments.length ? <Disclaimer /> : null}
+      ListFooterComponent={selectedDay?.appointments.length ? <Disclaimer isAboutScores /> : null}
       ListEmptyComponent={
         <QueryBoundary query={scheduleQuery} skeleton={[76, 62, 62, 76]}>
           {() => (

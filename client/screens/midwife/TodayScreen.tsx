@@ -75,7 +75,7 @@ function TodayAgenda({ schedule, today }: { schedule: Schedule; today: CalendarD
           action={{ label: 'Publish slots', onPress: () => navigation.navigate('PublishSlots') }}
         />
       ) : (
-        <Disclaimer color="onHeroSecondary" />
+        <Disclaimer isAboutScores color="onHeroSecondary" />
       )}
     </>
   );
