@@ -85,6 +85,12 @@ test('an in-centre appointment has an address in place of a call', async () => {
   expect(screen.queryByRole('button', { name: 'Join call' })).toBeNull();
 });
 
+test('an upcoming in-centre appointment shows its centre on a map', async () => {
+  await renderAppointment({ mode: 'centre', centre: createCentre() });
+
+  expect(await screen.findByLabelText('Map of the centres')).toBeVisible();
+});
+
 test('a booked appointment offers reminders', async () => {
   await renderAppointment();
 

@@ -18,6 +18,7 @@ import type { ScreenProps } from '@/navigation/types';
 import type { Appointment } from '@/services/api/generated';
 
 import { AppointmentOutcome } from './AppointmentOutcome';
+import { CentreMapCard } from './CentreMapCard';
 import { ChangeActions } from './ChangeActions';
 
 export function AppointmentScreen({ route }: ScreenProps<'Appointment'>) {
@@ -36,7 +37,7 @@ interface LoadedAppointmentProps {
 }
 
 function LoadedAppointment({ appointment, onRefresh }: LoadedAppointmentProps) {
-  const { id, status, midwifeName } = appointment;
+  const { id, status, midwifeName, centre } = appointment;
   const navigation = useNavigation();
   const now = useCurrentMinute();
   const reminderPermission = useReminderPermission();
@@ -79,6 +80,7 @@ function LoadedAppointment({ appointment, onRefresh }: LoadedAppointmentProps) {
         />
       </Card>
       <AppointmentOutcome appointment={appointment} />
+      {centre && isStillUpcoming && <CentreMapCard centre={centre} />}
       <AppointmentDetails
         appointment={appointment}
         now={now}

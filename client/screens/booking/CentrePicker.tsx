@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
@@ -7,15 +5,12 @@ import { ListRow } from '@/components/ListRow';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { TextLink } from '@/components/TextLink';
 import { useIsCompact } from '@/components/useIsCompact';
-import { RADII } from '@/constants/theme';
 import { useCentresQuery } from '@/hooks/useCentres';
-import { useServices } from '@/hooks/useServices';
 import { formatAddress } from '@/lib/booking/centres';
 import type { Centre } from '@/services/api/generated';
 
 import { CentreList } from './CentreList';
-
-const MAP_HEIGHTS = { allCentres: 200, selectedCentre: 120 };
+import { CentreMapCard, MAP_HEIGHTS } from './CentreMapCard';
 
 interface CentrePickerProps {
   selectedCentre: Centre | undefined;
@@ -24,7 +19,6 @@ interface CentrePickerProps {
 
 /** The list collapses to the selected centre, so that its slots are in view. */
 export function CentrePicker({ selectedCentre, onChange }: CentrePickerProps) {
-  const { maps } = useServices();
   const isCompact = useIsCompact();
   const centresQuery = useCentresQuery();
   if (centresQuery.data?.length === 0) {
@@ -40,20 +34,8 @@ export function CentrePicker({ selectedCentre, onChange }: CentrePickerProps) {
     <QueryBoundary query={centresQuery} skeleton={[MAP_HEIGHTS.allCentres, 44, 214]}>
       {(centres) => (
         <Column gap="md">
-          {maps.isAvailable && !(selectedCentre && isCompact) && (
-            <View
-              style={{
-                height: selectedCentre ? MAP_HEIGHTS.selectedCentre : MAP_HEIGHTS.allCentres,
-                borderRadius: RADII.card,
-                overflow: 'hidden',
-              }}
-            >
-              <maps.CentreMap
-                centres={selectedCentre ? [selectedCentre] : centres}
-                selectedCentreId={selectedCentre?.id}
-              />
-            </View>
-          )}
+          {!selectedCentre && <CentreMapCard centres={centres} />}
+          {selectedCentre && !isCompact && <CentreMapCard centre={selectedCentre} />}
           {selectedCentre ? (
             <Card>
               <ListRow
