@@ -1163,6 +1163,9 @@ components:
         endDate: { nullable: true, allOf: [{ $ref: '#/components/schemas/CalendarDate' }] }
         weekday: { nullable: true, allOf: [{ $ref: '#/components/schemas/Weekday' }] }
         reminderTime: { nullable: true, allOf: [{ $ref: '#/components/schemas/ReminderTime' }] }
+        isDeleted:
+          type: boolean
+          description: Present once deleted. The name, dose, reminder and logged doses are then erased.
     TreatmentChange:
       type: object
       description: The change that creates a treatment carries every required field of Treatment.
@@ -1179,6 +1182,9 @@ components:
         endDate: { nullable: true, allOf: [{ $ref: '#/components/schemas/CalendarDate' }] }
         weekday: { nullable: true, allOf: [{ $ref: '#/components/schemas/Weekday' }] }
         reminderTime: { nullable: true, allOf: [{ $ref: '#/components/schemas/ReminderTime' }] }
+        isDeleted:
+          type: boolean
+          description: True deletes the treatment for good, whatever updatedAt is. False has no effect.
     TreatmentList:
       type: object
       required: [treatments, syncVersion]

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { omitDeletedTreatments } from '@/lib/cycle/diary';
 import { AppError } from '@/lib/errors/AppError';
 import { exportDiaryCsv } from '@/lib/import/exportDiaryCsv';
 
@@ -48,13 +49,17 @@ export function useExportDiaryMutation() {
         const { failure } = sync.status.getState();
         if (failure) throw new AppError(failure);
       }
+      const history = omitDeletedTreatments({
+        treatments: [...treatments.store.getState().items.values()],
+        treatmentLogs: [...treatmentLogs.store.getState().items.values()],
+      });
       await files.shareText({
         fileName: `avens-diary-${today}.csv`,
         mediaType: 'text/csv',
         text: exportDiaryCsv(
           [...cycleDays.store.getState().items.values()],
-          [...treatments.store.getState().items.values()],
-          [...treatmentLogs.store.getState().items.values()],
+          history.treatments,
+          history.treatmentLogs,
         ),
       });
     },

@@ -9,11 +9,11 @@ import type { Reminder, ReminderGroup } from '@/services/device/reminders';
 import { useAppointmentsQuery } from './useAppointments';
 import { useReminderPermission } from './useReminderPermission';
 import { useServices } from './useServices';
-import { useTreatments } from './useTracking';
+import { useTreatmentHistory } from './useTracking';
 
 /** Keeps the device's reminders in line with her treatments and booked appointments. */
 export function useReminderSchedule(): void {
-  const treatments = useTreatments();
+  const { treatments } = useTreatmentHistory();
   const { data: appointments } = useAppointmentsQuery();
   useReconciledGroup('treatment', buildTreatmentReminders(treatments));
   useReconciledGroup('appointment', appointments && buildAppointmentReminders(appointments));

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import type { Diary } from '@/lib/cycle/diary';
+import { type Diary, omitDeletedTreatments, type TreatmentHistory } from '@/lib/cycle/diary';
 import { AppError } from '@/lib/errors/AppError';
 import type { QueryState } from '@/lib/query/combineQueries';
-import type { CycleDay, Treatment, TreatmentLog } from '@/services/api/generated';
+import type { CycleDay } from '@/services/api/generated';
 import type { Collection } from '@/services/sync/collection';
 
 import { useAccount } from './useSession';
@@ -13,20 +13,19 @@ export function useCycleDays(): CycleDay[] {
   return useItems(useAccount().sync.collections.cycleDays);
 }
 
-export function useTreatments(): Treatment[] {
-  return useItems(useAccount().sync.collections.treatments);
-}
-
-export function useTreatmentLogs(): TreatmentLog[] {
-  return useItems(useAccount().sync.collections.treatmentLogs);
+export function useTreatmentHistory(): TreatmentHistory {
+  const { treatments, treatmentLogs } = useAccount().sync.collections;
+  return omitDeletedTreatments({
+    treatments: useItems(treatments),
+    treatmentLogs: useItems(treatmentLogs),
+  });
 }
 
 /** Has no data before the first pull, unless the device already holds a record. */
 export function useTrackingQuery(): QueryState<Diary> {
   const { sync } = useAccount();
   const cycleDays = useCycleDays();
-  const treatments = useTreatments();
-  const treatmentLogs = useTreatmentLogs();
+  const { treatments, treatmentLogs } = useTreatmentHistory();
   // Collections are pulled in order, and treatmentLogs is the last of the three.
   const hasPulled = useStore(sync.collections.treatmentLogs.store, (state) => state.hasPulled);
   const failure = useStore(sync.status, (status) => status.failure);

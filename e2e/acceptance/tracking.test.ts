@@ -103,6 +103,34 @@ test('a five-day period of last month is logged from Home in 9 taps', async ({ p
     .toMatchObject(dates.map((date) => ({ date, flow: 'medium' })));
 });
 
+test('a treatment that is added, taken and deleted offline leaves nothing to sync', async ({
+  page,
+  context,
+}) => {
+  const subscriber = await createSubscriber();
+  page.on('dialog', (dialog) => dialog.accept());
+  await signIn(page, subscriber);
+  await getButton(page, 'Log today').click();
+  await context.setOffline(true);
+  await getButton(page, 'Add a treatment').click();
+  await page.getByLabel('Name').fill('Naproxen');
+  await getButton(page, 'Save').click();
+  await page.getByRole('checkbox', { name: 'Naproxen' }).click();
+  await getButton(page, 'Done').click();
+  await openTab(page, 'Calendar');
+  await openTab(page, 'Treatments');
+
+  await getButton(page, /Naproxen/).click();
+  await getButton(page, 'Delete treatment').click();
+  await context.setOffline(false);
+
+  await expect
+    .poll(async () => (await subscriber.api.listTreatmentLogs({ query: { sinceVersion: 0 } })).data)
+    .toMatchObject({ treatmentLogs: [{ taken: false }] });
+  await expect(getText(page, 'No treatments yet')).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
 test('swiping right shows the previous month', async ({ page }) => {
   await signIn(page, await createSubscriber());
   await openTab(page, 'Calendar');

@@ -104,7 +104,7 @@ test('treatments', async ({ page }) => {
   await captureScreen(getButton(page, 'Open settings'), 'treatments');
   await getButton(page, /Pelvic floor/).click();
   await captureScreen(getText(page, 'Day of the week'), 'treatment-form-weekly');
-  await captureScreen(getButton(page, 'Stop treatment'), 'treatment-form-reminder');
+  await captureScreen(getButton(page, 'Delete treatment'), 'treatment-form-reminder');
   await getButton(page, 'Close').click();
   await captureScreen(getButton(page, /Naproxen/), 'treatments-stopped');
   await getButton(page, /Naproxen/).click();

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { isLoggedDay } from '@/lib/cycle/loggedDay';
+import { hasDiaryEntries } from '@/lib/cycle/diary';
 import { buildHealthSummary } from '@/lib/summary/healthSummary';
 import type { CalendarDate } from '@/services/api/generated';
 
@@ -20,7 +20,7 @@ export function HealthSummary({
 }: ExamSummaryProps & { today: CalendarDate }) {
   const [section, setSection] = useState<keyof typeof SECTION_LABELS>('overview');
   const summary = buildHealthSummary(record, today);
-  const hasDiary = record.treatments.length > 0 || record.cycleDays.some(isLoggedDay);
+  const hasDiary = hasDiaryEntries(record);
   return (
     <>
       <SegmentedControl labels={SECTION_LABELS} value={section} onChange={setSection} />

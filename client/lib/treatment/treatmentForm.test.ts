@@ -1,6 +1,6 @@
 import { createTreatment } from '@/testing/fixtures/tracking';
 
-import { buildTreatmentFields, isStopOnly, toTreatmentForm } from './treatmentForm';
+import { buildTreatmentFields, isRemovalOnly, toTreatmentForm } from './treatmentForm';
 
 const treatment = createTreatment({ schedule: 'weekly', weekday: 0, reminderTime: '08:00' });
 const form = toTreatmentForm(treatment, '2027-03-18');
@@ -21,6 +21,6 @@ test.each([
   [{ reminderTime: '09:00' }, false],
   [{ active: true, endDate: null }, false],
   [{ active: false, dose: '' }, false],
-])('isStopOnly(%j) is %s', (fields, expected) => {
-  expect(isStopOnly(fields)).toBe(expected);
+])('isRemovalOnly(%j) is %s', (fields, expected) => {
+  expect(isRemovalOnly(fields)).toBe(expected);
 });

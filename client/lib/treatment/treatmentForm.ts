@@ -52,12 +52,14 @@ export function buildTreatmentFields(
   );
 }
 
-/** Whether `fields` at most stop a treatment or its reminder, which needs no subscription. */
-export function isStopOnly({
+/** Whether `fields` at most stop or delete a treatment or its reminder, which needs no subscription. */
+export function isRemovalOnly({
+  isDeleted,
   active,
   endDate,
   reminderTime,
   ...otherFields
 }: TreatmentFields): boolean {
+  if (isDeleted) return true;
   return !active && endDate !== null && !reminderTime && Object.keys(otherFields).length === 0;
 }

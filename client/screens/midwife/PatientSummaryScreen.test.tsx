@@ -5,6 +5,7 @@ import { createProblem, neverRespond, type Routes } from '@/testing/fakeServer';
 import { createExam } from '@/testing/fixtures/care';
 import { createConsultation, createPatient, toTimestamp } from '@/testing/fixtures/midwife';
 import { createResult } from '@/testing/fixtures/screening';
+import { createTreatment } from '@/testing/fixtures/tracking';
 import { pressButton, pressControl, setOnline } from '@/testing/renderApp';
 import { renderMidwifeApp } from '@/testing/renderMidwifeApp';
 
@@ -33,6 +34,13 @@ test("the summary shows the patient's scores", async () => {
 
   expect(await screen.findByRole('heading', { name: 'Maya' })).toBeVisible();
   expect(screen.getByRole('heading', { name: 'Scores and answers' })).toBeVisible();
+});
+
+test('a treatment that the patient deleted is not shown', async () => {
+  const treatments = [createTreatment({ isDeleted: true })];
+  await renderSummary({ [SUMMARY_ROUTE]: { ...SUMMARY, treatments } });
+
+  expect(await screen.findByText('No current treatments')).toBeVisible();
 });
 
 test('a loaded summary is not refetched automatically', async () => {

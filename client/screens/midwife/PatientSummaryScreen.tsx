@@ -15,6 +15,7 @@ import { useConsultationQuery } from '@/hooks/useConsultation';
 import { useOpenAttachmentMutation } from '@/hooks/useExams';
 import { usePatientSummaryQuery } from '@/hooks/usePatients';
 import { formatStartDay, formatStartTime } from '@/lib/booking/formatAppointment';
+import { omitDeletedTreatments } from '@/lib/cycle/diary';
 import type { ScreeningResult } from '@/lib/screening/results';
 import type { ScreenProps } from '@/navigation/types';
 import type { Appointment } from '@/services/api/generated';
@@ -54,7 +55,11 @@ export function PatientSummaryScreen({ navigation, route }: ScreenProps<'Patient
               {/* A consultation offers Join call, which would end the call in progress. */}
               {!isAboveCall && <ConsultationList appointments={summary.appointments} />}
               <HealthSummary
-                record={{ ...summary, results: summary.submissions as ScreeningResult[] }}
+                record={{
+                  ...summary,
+                  ...omitDeletedTreatments(summary),
+                  results: summary.submissions as ScreeningResult[],
+                }}
                 today={today}
                 onOpenAttachment={openMutation.isPending ? undefined : openMutation.mutate}
               />

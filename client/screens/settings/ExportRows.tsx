@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { useDownloadDataMutation, useExportDiaryMutation } from '@/hooks/useAccountData';
 import { useTrackingQuery } from '@/hooks/useTracking';
-import { isLoggedDay } from '@/lib/cycle/loggedDay';
+import { hasDiaryEntries } from '@/lib/cycle/diary';
 import { useColors } from '@/theme/useColors';
 
 import { RowError } from './RowError';
@@ -25,9 +25,7 @@ export function DownloadDataRow() {
 export function ExportDiaryRow() {
   const exportDiary = useExportDiaryMutation();
   const { data } = useTrackingQuery();
-  const isEmpty =
-    data && !data.cycleDays.some(isLoggedDay) && !data.treatmentLogs.some(({ taken }) => taken);
-  return isEmpty ? (
+  return data && !hasDiaryEntries(data) ? (
     <ListRow icon="file-text" title="Export my diary" subtitle="Nothing logged yet" />
   ) : (
     <ExportRow

@@ -9,7 +9,7 @@ import { useSaveDay, useSaveDayNoteMutation } from '@/hooks/useDayLog';
 import { useDiscardPrompt } from '@/hooks/useFormExit';
 import { useServices } from '@/hooks/useServices';
 import { usePremiumGate } from '@/hooks/useSubscription';
-import { useCycleDays, useTreatmentLogs, useTreatments } from '@/hooks/useTracking';
+import { useCycleDays, useTreatmentHistory } from '@/hooks/useTracking';
 import { buildClearedFields, isLoggedDay } from '@/lib/cycle/loggedDay';
 import { findPeriods, getCycleDayNumber } from '@/lib/cycle/periods';
 import { formatDate } from '@/lib/date/formatDate';
@@ -41,7 +41,8 @@ function DayLog({ date }: { date: CalendarDate }) {
   const today = useToday();
   const runIfEntitled = usePremiumGate();
   const cycleDays = useCycleDays();
-  const doses = listDayDoses(useTreatments(), useTreatmentLogs(), date);
+  const { treatments, treatmentLogs } = useTreatmentHistory();
+  const doses = listDayDoses(treatments, treatmentLogs, date);
   const { saveDay, status, error } = useSaveDay();
   const noteMutation = useSaveDayNoteMutation(date);
   // Held apart from the store, which rolls a change back when its write fails.

@@ -10,12 +10,12 @@ import { useFormExit } from '@/hooks/useFormExit';
 import { useSaveTreatmentMutation } from '@/hooks/useSaveTreatment';
 import { useServices } from '@/hooks/useServices';
 import { useIsEntitled, usePremiumGate } from '@/hooks/useSubscription';
-import { useTrackingQuery, useTreatments } from '@/hooks/useTracking';
+import { useTrackingQuery, useTreatmentHistory } from '@/hooks/useTracking';
 import { selectById } from '@/lib/query/selectById';
 import { listOtherCourses } from '@/lib/treatment/courses';
 import {
   buildTreatmentFields,
-  isStopOnly,
+  isRemovalOnly,
   toTreatmentForm,
   type TreatmentFields,
   type TreatmentForm,
@@ -29,6 +29,8 @@ export function TreatmentFormScreen({ navigation, route }: ScreenProps<'Treatmen
   const treatmentId = route.params?.treatmentId;
   const trackingQuery = useTrackingQuery();
   const [nextCourse, setNextCourse] = useState<TreatmentForm>();
+  // A deletion leaves the store at once, and the form must stay until it is saved and closed.
+  const [deletedTreatment, setDeletedTreatment] = useState<Treatment>();
 
   function editNextCourse(form: TreatmentForm): void {
     setNextCourse(form);
@@ -36,10 +38,17 @@ export function TreatmentFormScreen({ navigation, route }: ScreenProps<'Treatmen
   }
 
   if (!treatmentId) return <TreatmentEditor initialEdits={nextCourse} />;
-  const query = selectById({ ...trackingQuery, data: trackingQuery.data?.treatments }, treatmentId);
+  const treatments = deletedTreatment ? [deletedTreatment] : trackingQuery.data?.treatments;
+  const query = selectById({ ...trackingQuery, data: treatments }, treatmentId);
   return (
     <ScreenQueryBoundary query={query} skeleton={[80, 80, 80, 80]}>
-      {(treatment) => <TreatmentEditor treatment={treatment} onRestart={editNextCourse} />}
+      {(treatment) => (
+        <TreatmentEditor
+          treatment={treatment}
+          onRestart={editNextCourse}
+          onDelete={() => setDeletedTreatment(treatment)}
+        />
+      )}
     </ScreenQueryBoundary>
   );
 }
@@ -50,12 +59,14 @@ interface TreatmentEditorProps {
   initialEdits?: TreatmentForm;
   /** Receives the form of a new course of the stopped `treatment`. */
   onRestart?: (form: TreatmentForm) => void;
+  /** Called before the deletion is saved. */
+  onDelete?: () => void;
 }
 
-function TreatmentEditor({ treatment, initialEdits, onRestart }: TreatmentEditorProps) {
+function TreatmentEditor({ treatment, initialEdits, onRestart, onDelete }: TreatmentEditorProps) {
   const { dialogs } = useServices();
   const today = useToday();
-  const treatments = useTreatments();
+  const { treatments } = useTreatmentHistory();
   const isEntitled = useIsEntitled();
   const runIfEntitled = usePremiumGate();
   const [edits, setEdits] = useState<Partial<TreatmentForm> | undefined>(initialEdits);
@@ -73,7 +84,7 @@ function TreatmentEditor({ treatment, initialEdits, onRestart }: TreatmentEditor
     setHasSubmitted(true);
     if (fields.name === '') return;
     const runMutation = () => saveMutation.mutate(fields, { onSuccess: playSuccessHaptic });
-    if (isStopOnly(fields)) runMutation();
+    if (isRemovalOnly(fields)) runMutation();
     else runIfEntitled(runMutation);
   }
 
@@ -86,6 +97,18 @@ function TreatmentEditor({ treatment, initialEdits, onRestart }: TreatmentEditor
     });
     // Without a subscription, the edits would make the server refuse the stop too.
     if (isConfirmed) saveFields({ ...(isEntitled && editedFields), active: false, endDate: today });
+  }
+
+  async function deleteTreatment(): Promise<void> {
+    const isConfirmed = await dialogs.confirmAction({
+      title: 'Delete this treatment?',
+      message: 'It leaves your record, with every dose you logged. This cannot be undone.',
+      confirmLabel: 'Delete',
+      cancelLabel: 'Keep it',
+    });
+    if (!isConfirmed) return;
+    onDelete?.();
+    saveFields({ isDeleted: true });
   }
 
   return (
@@ -118,7 +141,12 @@ function TreatmentEditor({ treatment, initialEdits, onRestart }: TreatmentEditor
         onChange={(change) => setEdits({ ...edits, ...change })}
       />
       {treatment?.active && (
-        <Button label="Stop treatment" variant="destructive" onPress={() => void stopTreatment()} />
+        <Button
+          label="Stop treatment"
+          icon="pause"
+          variant="secondary"
+          onPress={() => void stopTreatment()}
+        />
       )}
       {canRestart &&
         (form.endDate === today ? (
@@ -138,6 +166,15 @@ function TreatmentEditor({ treatment, initialEdits, onRestart }: TreatmentEditor
             }
           />
         ))}
+      {treatment && (
+        <Button
+          label="Delete treatment"
+          icon="trash-2"
+          variant="destructive"
+          size="small"
+          onPress={() => void deleteTreatment()}
+        />
+      )}
     </Screen>
   );
 }

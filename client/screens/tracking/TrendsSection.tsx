@@ -4,15 +4,14 @@ import { EmptyState } from '@/components/EmptyState';
 import { TrendsReport } from '@/components/summary/TrendsReport';
 import { useToday } from '@/hooks/useClock';
 import { usePremiumGate } from '@/hooks/useSubscription';
-import type { Diary } from '@/lib/cycle/diary';
-import { isLoggedDay } from '@/lib/cycle/loggedDay';
+import { type Diary, hasDiaryEntries } from '@/lib/cycle/diary';
 import { buildDiarySummary } from '@/lib/summary/healthSummary';
 
 export function TrendsSection(diary: Diary) {
   const navigation = useNavigation();
   const today = useToday();
   const runIfEntitled = usePremiumGate();
-  if (diary.cycleDays.some(isLoggedDay) || diary.treatmentLogs.some(({ taken }) => taken)) {
+  if (hasDiaryEntries(diary)) {
     return <TrendsReport summary={buildDiarySummary(diary, today)} />;
   }
   return (

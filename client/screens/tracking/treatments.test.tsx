@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setDeviceTime } from '@/testing/clock';
 import { confirmPickerValue } from '@/testing/fakes/DateTimePicker';
 import { SUBSCRIPTIONS } from '@/testing/fixtures/account';
-import { createTreatment } from '@/testing/fixtures/tracking';
-import { pressButton, pressControl, renderApp, typeText } from '@/testing/renderApp';
+import { createTreatment, createTreatmentLog } from '@/testing/fixtures/tracking';
+import { pressButton, pressControl, renderApp, setOnline, typeText } from '@/testing/renderApp';
 import { expectUploads } from '@/testing/uploads';
 
 const treatment = createTreatment({ reminderTime: '08:00' });
@@ -100,6 +100,55 @@ test('a stopped treatment stays listed with its dates', async () => {
   expect(await screen.findByText('Jan 1, 2027 to Mar 18, 2027')).toBeVisible();
 });
 
+describe('a deleted treatment', () => {
+  test('leaves the list', async () => {
+    await renderEditForm();
+
+    await pressButton('Delete treatment');
+
+    expect(await screen.findByText('No treatments yet')).toBeVisible();
+  });
+
+  test('takes its doses out of the calendar before it is uploaded', async () => {
+    await renderEditForm({ treatmentLogs: [createTreatmentLog()] });
+    await screen.findByText('Delete treatment');
+    await setOnline(false);
+
+    await pressButton('Delete treatment');
+    await pressControl('tab', 'Month');
+
+    expect(await screen.findByRole('button', { name: 'Thursday, March 18, today' })).toBeVisible();
+  });
+
+  test('loses its reminder', async () => {
+    const { services } = await renderEditForm();
+    await waitFor(() => expect(services.reminders.scheduled.treatment).toHaveLength(1));
+
+    await pressButton('Delete treatment');
+
+    await waitFor(() => expect(services.reminders.scheduled.treatment).toEqual([]));
+  });
+
+  test('stays in its form when the deletion cannot be stored', async () => {
+    const { services } = await renderEditForm();
+    await screen.findByText('Delete treatment');
+    services.keyValueStore.multiSet.mockRejectedValue(new Error('Disk full'));
+
+    await pressButton('Delete treatment');
+
+    expect(await screen.findByText(/could not be saved on your phone/)).toBeVisible();
+  });
+});
+
+test('a declined confirmation deletes nothing', async () => {
+  const { server, services } = await renderEditForm();
+  services.dialogs.confirmAction.mockResolvedValue(false);
+
+  await pressButton('Delete treatment');
+
+  expect(server.listRequests('PUT /treatments')).toEqual([]);
+});
+
 describe('a stopped treatment', () => {
   const stoppedTreatment = createTreatment({ active: false, endDate: '2027-02-01' });
 
@@ -190,6 +239,14 @@ describe('with an expired subscription', () => {
     await pressButton('Stop treatment');
 
     await expectUploads(server, '/treatments', [{ id, active: false, endDate: '2027-03-18' }]);
+  });
+
+  test('a treatment can be deleted', async () => {
+    const { server } = await renderEditForm({ subscription });
+
+    await pressButton('Delete treatment');
+
+    await expectUploads(server, '/treatments', [{ id, isDeleted: true }]);
   });
 
   test('a reminder can be removed', async () => {

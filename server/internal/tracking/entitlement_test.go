@@ -66,8 +66,12 @@ func TestLapsedSubscriptionAcceptsRemovals(t *testing.T) {
 	t.Parallel()
 	patient, treatmentID := createLapsedPatient(t)
 	for endpoint, changes := range map[string][]apitest.Change{
-		"/cycle-days":     {buildClearedDay(patient.Server.Clock.Now()), {"date": today, "note": ""}},
-		"/treatments":     {{"id": treatmentID, "reminderTime": nil}, {"id": treatmentID, "active": false, "endDate": "2027-01-12"}},
+		"/cycle-days": {buildClearedDay(patient.Server.Clock.Now()), {"date": today, "note": ""}},
+		"/treatments": {
+			{"id": treatmentID, "reminderTime": nil},
+			{"id": treatmentID, "active": false, "endDate": "2027-01-12"},
+			buildDeletion(treatmentID),
+		},
 		"/treatment-logs": {buildDose(treatmentID, false)},
 	} {
 		for _, change := range changes {

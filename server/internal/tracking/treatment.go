@@ -17,7 +17,7 @@ func (s *Service) ListTreatments(ctx context.Context, userID uuid.UUID, sinceVer
 		SELECT id, name, dose, schedule, active, start_date,
 			end_date, end_date_updated_at IS NOT NULL,
 			weekday, weekday_updated_at IS NOT NULL,
-			reminder_time, reminder_time_updated_at IS NOT NULL
+			reminder_time, reminder_time_updated_at IS NOT NULL, nullif(is_deleted, false)
 		FROM treatments WHERE user_id = $1 AND sync_version > $2 ORDER BY start_date, id`)
 	return openapi.TreatmentList{Treatments: treatments, SyncVersion: syncVersion}, err
 }
@@ -31,7 +31,7 @@ func scanTreatment(row pgx.CollectableRow) (openapi.Treatment, error) {
 		hasEndDate, hasWeekday, hasReminderTime bool
 	)
 	err := row.Scan(&treatment.ID, &treatment.Name, &treatment.Dose, &treatment.Schedule, &treatment.Active, &treatment.StartDate,
-		&endDate, &hasEndDate, &weekday, &hasWeekday, &reminderTime, &hasReminderTime)
+		&endDate, &hasEndDate, &weekday, &hasWeekday, &reminderTime, &hasReminderTime, &treatment.IsDeleted)
 	treatment.EndDate = buildField(endDate, endDate.Valid, hasEndDate)
 	treatment.Weekday = buildField(int(weekday.Int32), weekday.Valid, hasWeekday)
 	treatment.ReminderTime = buildField(reminderTime.String, reminderTime.Valid, hasReminderTime)
@@ -46,17 +46,19 @@ func (s *Service) SaveTreatments(ctx context.Context, userID uuid.UUID, inputs [
 		changes[index] = change{
 			updatedAt:         input.UpdatedAt,
 			texts:             []*string{input.Name, input.Dose},
-			needsSubscription: !isStopOnly(input),
+			needsSubscription: !isRemovalOnly(input),
 			queueWrite: func(batch *pgx.Batch, updatedAt time.Time) *pgx.QueuedQuery {
-				return queueTreatmentWrite(batch, userID, input, updatedAt)
+				write := queueTreatmentWrite(batch, userID, input, updatedAt)
+				queueErasureIfDeleted(batch, userID, input.ID)
+				return write
 			},
 		}
 	}
 	return s.saveChanges(ctx, userID, changes)
 }
 
-// isStopOnly reports whether input does nothing but stop the treatment or remove its reminder.
-func isStopOnly(input openapi.TreatmentChange) bool {
+// isRemovalOnly reports whether input at most stops the treatment, deletes it or removes its reminder.
+func isRemovalOnly(input openapi.TreatmentChange) bool {
 	isEdit := input.Name != nil || input.Dose != nil || input.Schedule != nil || input.StartDate != nil ||
 		input.Weekday.IsSpecified() || hasValue(input.ReminderTime)
 	isRestart := (input.Active != nil && *input.Active) || input.EndDate.IsNull()
@@ -93,7 +95,8 @@ func queueTreatmentWrite(batch *pgx.Batch, userID uuid.UUID, input openapi.Treat
 			weekday = select_latest_value(weekday, weekday_updated_at, $15, $16),
 			weekday_updated_at = greatest(weekday_updated_at, $16),
 			reminder_time = select_latest_value(reminder_time, reminder_time_updated_at, $17, $18),
-			reminder_time_updated_at = greatest(reminder_time_updated_at, $18)
+			reminder_time_updated_at = greatest(reminder_time_updated_at, $18),
+			is_deleted = is_deleted OR coalesce($19, false)
 		WHERE user_id = $1 AND id = $2`,
 		userID, input.ID,
 		input.Name, stampField(input.Name != nil, updatedAt),
@@ -103,5 +106,18 @@ func queueTreatmentWrite(batch *pgx.Batch, userID uuid.UUID, input openapi.Treat
 		input.StartDate, stampField(input.StartDate != nil, updatedAt),
 		getValue(input.EndDate), stampField(input.EndDate.IsSpecified(), updatedAt),
 		getValue(input.Weekday), stampField(input.Weekday.IsSpecified(), updatedAt),
-		getValue(input.ReminderTime), stampField(input.ReminderTime.IsSpecified(), updatedAt))
+		getValue(input.ReminderTime), stampField(input.ReminderTime.IsSpecified(), updatedAt),
+		input.IsDeleted)
+}
+
+// queueErasureIfDeleted follows every write, so that an edit from a device that has not seen the
+// deletion is accepted without restoring anything.
+func queueErasureIfDeleted(batch *pgx.Batch, userID, treatmentID uuid.UUID) {
+	batch.Queue(`
+		WITH deleted AS (
+			UPDATE treatments SET name = 'Deleted', dose = '', active = false, reminder_time = NULL
+			WHERE user_id = $1 AND id = $2 AND is_deleted RETURNING id, sync_version
+		)
+		UPDATE treatment_logs SET taken = false, dose = '', sync_version = deleted.sync_version
+		FROM deleted WHERE treatment_id = deleted.id`, userID, treatmentID)
 }

@@ -44,7 +44,8 @@ func (s *Service) SaveTreatmentLogs(ctx context.Context, userID uuid.UUID, input
 func queueTreatmentLogWrite(batch *pgx.Batch, userID uuid.UUID, input openapi.TreatmentLogChange, updatedAt time.Time) *pgx.QueuedQuery {
 	return batch.Queue(`
 		INSERT INTO treatment_logs AS stored (user_id, treatment_id, sync_version, date, taken, dose, updated_at)
-		SELECT user_id, id, (SELECT sync_version FROM users WHERE id = $1), $3, $4, $5, $6
+		SELECT user_id, id, (SELECT sync_version FROM users WHERE id = $1), $3,
+			$4 AND NOT is_deleted, CASE WHEN is_deleted THEN '' ELSE $5 END, $6
 		FROM treatments WHERE user_id = $1 AND id = $2
 		ON CONFLICT (treatment_id, date) DO UPDATE SET
 			sync_version = excluded.sync_version,
