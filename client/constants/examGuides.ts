@@ -18,7 +18,7 @@ export const EXAM_GUIDES: Partial<Record<ExamType, Record<ExamPhase, string>>> =
     during:
       'With your permission, a slim probe is placed in the vagina. You can ask for a chaperone, or to be scanned through your abdomen instead.',
     after:
-      'A normal ultrasound does not rule out endometriosis. If your symptoms continue, ask what the next step is.',
+      'Even a normal ultrasound does not rule out endometriosis. If your symptoms continue, ask what the next step is.',
   },
   mri: {
     before:
@@ -26,6 +26,6 @@ export const EXAM_GUIDES: Partial<Record<ExamType, Record<ExamPhase, string>>> =
     during:
       'You lie still on a bed that slides into the scanner. It is noisy and uses no X-rays. The staff can see you, and you have a buzzer to call them.',
     after:
-      'A specialist in pelvic imaging should read the images. A normal MRI does not rule out endometriosis.',
+      'A specialist in pelvic imaging should read the images. Even a normal MRI does not rule out endometriosis.',
   },
 };

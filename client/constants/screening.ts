@@ -30,8 +30,8 @@ export const BAND_TONES: Record<Band, Tone> = {
 export const BAND_EXPLANATIONS: Record<QuestionnaireKind, Record<Band, string>> = {
   wellness: {
     low: 'A low result does not rule out endometriosis. Ask about any pain or bleeding that worries you.',
-    moderate: 'Your periods are affecting your life. It is worth looking more closely at why.',
-    high: 'Your periods are taking a real toll. That is not something you have to put up with.',
+    moderate: 'Your symptoms are affecting your life. It is worth looking more closely at why.',
+    high: 'Your symptoms are taking a real toll. That is not something you have to put up with.',
   },
   risk: {
     low: 'Your answers match few of the usual signs. That does not rule out endometriosis, so ask about any pain that persists.',

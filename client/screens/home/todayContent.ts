@@ -66,7 +66,11 @@ export function buildTodayContent(cycleDays: CycleDay[], today: CalendarDate): T
             : 'There is no prediction yet.',
       };
     case 'overdue':
-      return { ring, title: `Period expected ${formatCount(status.daysOverdue, 'day')} ago` };
+      return {
+        ring,
+        title: `Period expected ${formatCount(status.daysOverdue, 'day')} ago`,
+        detail: 'Going by what you logged.',
+      };
     case 'expected':
       return {
         ring,

@@ -15,7 +15,9 @@ export function getPatientName(patient: Patient | undefined): string {
 /** "Maya, 30", with the age that she reaches in the year of `now`. */
 export function formatNameWithAge(patient: Patient | undefined, now: number): string {
   const name = getPatientName(patient);
-  return patient?.birthYear ? `${name}, ${new Date(now).getFullYear() - patient.birthYear}` : name;
+  return patient?.birthYear
+    ? `${name},\u00a0${new Date(now).getFullYear() - patient.birthYear}`
+    : name;
 }
 
 /** The schedule is in the device's time zone, so this adds a centre's own time where it differs. */

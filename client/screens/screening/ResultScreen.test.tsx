@@ -27,6 +27,12 @@ test.each(['wellness', 'risk'])('a low %s result does not reassure', async (kind
   expect(screen.getByText(/does not rule out endometriosis/)).toBeVisible();
 });
 
+test.each(['moderate', 'high'])('a %s wellness result does not assume periods', async (band) => {
+  await renderResult({ kind: 'wellness', band });
+
+  expect(screen.getByText(/^Your symptoms are/)).toBeVisible();
+});
+
 test('a flagged answer advises a professional in the low band', async () => {
   await renderResult({ band: 'low' });
 
