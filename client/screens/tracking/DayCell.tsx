@@ -101,5 +101,6 @@ function describeDay({ day, today, hasDose, isPredicted }: DayCellProps): string
 const styles = StyleSheet.create({
   cell: { flex: 1, alignItems: 'center' },
   dayNumber: { fontSize: 14 },
-  marks: { height: 12, gap: 3, marginBottom: 1 },
+  // The larger gap below keeps the marks from reading as those of the next week.
+  marks: { height: 8, gap: 3, marginTop: 1, marginBottom: 8 },
 });
