@@ -165,7 +165,9 @@ test('long content, no exams and the booking limit', async ({ page }) => {
 test('call refused by the device', async ({ page }) => {
   const patient = await createScoredPatient();
   await createAppointment(patient, await createMidwife(), 5);
-  await openCareTab(page, patient);
+  await signIn(page, patient);
+  await captureScreen(getButton(page, /Video with Claire Martin/), 'home-appointment');
+  await openTab(page, 'Care');
   await captureScreen(getButton(page, 'Join call'), 'care-joinable');
   await page.evaluate(() => {
     navigator.mediaDevices.getUserMedia = () =>

@@ -3,6 +3,7 @@ import type { Appointment } from '@/services/api/generated';
 
 /** The server enforces this limit. The app only explains it before she fills in the form. */
 const MAX_FUTURE_APPOINTMENTS = 2;
+const IMMINENT_INTERVAL_MS = 24 * 3_600_000;
 
 /** A booked appointment stays upcoming until its join window closes. */
 export function isUpcoming({ status, joinClosesAt }: Appointment, now: number): boolean {
@@ -25,6 +26,18 @@ export function splitAppointments(
     upcoming: appointments.filter((appointment) => isUpcoming(appointment, now)),
     past: appointments.filter((appointment) => !isUpcoming(appointment, now)).reverse(),
   };
+}
+
+/** The first upcoming appointment that starts within 24 hours. Takes appointments by start time. */
+export function findImminentAppointment(
+  appointments: Appointment[],
+  now: number,
+): Appointment | undefined {
+  return appointments.find(
+    (appointment) =>
+      isUpcoming(appointment, now) &&
+      Date.parse(appointment.startsAt) - now <= IMMINENT_INTERVAL_MS,
+  );
 }
 
 export function hasReachedBookingLimit(appointments: Appointment[], now: number): boolean {

@@ -1,6 +1,11 @@
 import { createAppointment, createCentre, createSlot } from '@/testing/fixtures/care';
 
-import { findAppointmentToRebook, hasReachedBookingLimit, isUpcoming } from './appointments';
+import {
+  findAppointmentToRebook,
+  findImminentAppointment,
+  hasReachedBookingLimit,
+  isUpcoming,
+} from './appointments';
 import { sortCentres } from './centres';
 import { formatCountdown, formatRelativeDay, formatStart } from './formatAppointment';
 import { isInsideCancelNotice } from './selection';
@@ -56,6 +61,14 @@ test.each([
   ['2027-01-22T11:31:00Z', false],
 ])('at %s, a 10:30 appointment is upcoming: %s', (now, expected) => {
   expect(isUpcoming(appointment, Date.parse(now))).toBe(expected);
+});
+
+test.each([
+  ['2027-01-21T10:29:00Z', false],
+  ['2027-01-21T10:30:00Z', true],
+  ['2027-01-22T11:31:00Z', false],
+])('at %s, an appointment on January 22 at 10:30 is imminent: %s', (now, expected) => {
+  expect(findImminentAppointment([appointment], Date.parse(now)) !== undefined).toBe(expected);
 });
 
 test('an appointment that has started does not count towards the limit', () => {

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { setDeviceTime } from '@/testing/clock';
 import { createProblem, neverRespond } from '@/testing/fakeServer';
 import { SUBSCRIPTIONS } from '@/testing/fixtures/account';
+import { createAppointment } from '@/testing/fixtures/care';
 import { createResult } from '@/testing/fixtures/screening';
 import { pressButton, renderApp, setOnline } from '@/testing/renderApp';
 
@@ -36,6 +38,15 @@ test('an active status past its allowance leads to the paywall', async () => {
   await pressButton('With Avens Plus');
 
   expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeVisible();
+});
+
+test('an appointment that is about to start leads to its call', async () => {
+  await setDeviceTime('2027-01-22T10:25:00Z');
+  await renderApp({ routes: { 'GET /appointments': { appointments: [createAppointment()] } } });
+
+  await pressButton(/Video with Claire Martin/);
+
+  expect(await screen.findByRole('button', { name: 'Join call' })).toBeEnabled();
 });
 
 test('the journey shows a skeleton while it loads', async () => {

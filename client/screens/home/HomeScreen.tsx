@@ -11,6 +11,7 @@ import { useRefreshAll, useSyncBannerProps } from '@/hooks/useSync';
 import { useUser } from '@/hooks/useUser';
 import { formatDate } from '@/lib/date/formatDate';
 
+import { ImminentAppointmentCard } from './ImminentAppointmentCard';
 import { JourneySteps } from './JourneySteps';
 import { TodayStrip } from './TodayStrip';
 
@@ -39,6 +40,7 @@ export function HomeScreen() {
         }
       />
       <SyncBanner {...syncBannerProps} />
+      <ImminentAppointmentCard />
       <TodayStrip />
       <QueryBoundary query={journeyQuery} skeleton={[40, 150, 52, 52, 52, 52]} isOnHero>
         {(journey) => <JourneySteps journey={journey} />}
