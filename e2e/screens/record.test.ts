@@ -1,6 +1,6 @@
 import { type Page, test } from '@playwright/test';
 
-import { getButton, getText, openTab, signIn } from '../support/app';
+import { getButton, getText, openTab, signIn, signInAsSeededMember } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { buildCycle, saveDiary } from '../support/diary';
 import { getRelativeDate, saveTreatment } from '../support/tracking';
@@ -22,7 +22,7 @@ async function openTrends(page: Page) {
 }
 
 test('trends, record and summary of the seeded member', async ({ page }) => {
-  await signIn(page, { email: 'member@avens.test' });
+  await signInAsSeededMember(page);
   await openTrends(page);
   await captureScreen(getText(page, 'Pain on period days'), 'trends');
   await page.getByRole('img', { name: 'Chart of daily pain' }).click();

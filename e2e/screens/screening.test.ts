@@ -1,6 +1,14 @@
 import { test } from '@playwright/test';
 
-import { answerQuestions, getButton, getText, goBack, openTab, signIn } from '../support/app';
+import {
+  answerQuestions,
+  getButton,
+  getText,
+  goBack,
+  openTab,
+  signIn,
+  signInAsSeededMember,
+} from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import {
   buildAnswers,
@@ -109,7 +117,7 @@ test('loading, failed and empty', async ({ page }) => {
 });
 
 test('score history', async ({ page }) => {
-  await signIn(page, { email: 'member@avens.test' });
+  await signInAsSeededMember(page);
   await openTab(page, 'Record');
   await getText(page, 'All scores').click();
   await captureScreen(getText(page, /^Wellness result/), 'screening-history');

@@ -4,7 +4,7 @@ import { buildSummaryHtml } from '@/lib/pdf/buildSummaryHtml';
 import { createPeriodDays } from '@/testing/cycleDays';
 import { createPdfInput, createTenYearRecord } from '@/testing/fixtures/pdf';
 
-import { getButton, getText, signIn } from '../support/app';
+import { getButton, getText, signIn, signInAsSeededMember } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { getRelativeDate } from '../support/tracking';
 import {
@@ -74,7 +74,7 @@ test('import without a subscription', async ({ page }) => {
 });
 
 test('PDF export', async ({ page }) => {
-  await signIn(page, { email: 'member@avens.test' });
+  await signInAsSeededMember(page);
   await openExportScreen(page);
   await captureScreen(getButton(page, 'Share PDF'), 'export-pdf');
   await captureScreen(getText(page, 'Every note in your diary'), 'export-pdf-sections');
@@ -82,7 +82,7 @@ test('PDF export', async ({ page }) => {
 
 test('sample PDFs', async ({ page }) => {
   test.skip(test.info().project.name !== 'screenshots', 'Only saves files');
-  await signIn(page, { email: 'member@avens.test' });
+  await signInAsSeededMember(page);
   await openExportScreen(page);
   await page
     .getByLabel('Questions for your doctor')

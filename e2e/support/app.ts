@@ -40,6 +40,11 @@ export async function signIn(page: Page, { email }: { email: string }) {
   await expect(page.getByLabel('Six-digit code')).toBeHidden();
 }
 
+/** Parallel tests share this address, whose one live code another of them can use up first. */
+export async function signInAsSeededMember(page: Page) {
+  await expect(() => signIn(page, { email: 'member@avens.test' })).toPass();
+}
+
 /** Signs in with an address that has no account, and completes its profile. */
 export async function signUp(page: Page, email: string) {
   await signIn(page, { email });
