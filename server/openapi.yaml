@@ -585,7 +585,7 @@ paths:
   /exams:
     get:
       operationId: listExams
-      summary: List exams, newest first
+      summary: List planned exams, then the others, each by latest date
       x-access: patient
       responses:
         '200':

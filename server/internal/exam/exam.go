@@ -18,9 +18,10 @@ const selectUserExams = `
 			FROM exam_attachments WHERE exam_id = exams.id) AS attachment
 	FROM exams WHERE user_id = $1`
 
-// ListExams returns the user's exams, newest first.
+// ListExams returns the user's planned exams, then the others, each by latest date.
 func (s *Service) ListExams(ctx context.Context, userID uuid.UUID) ([]openapi.Exam, error) {
-	exams, err := postgres.QueryAll[openapi.Exam](ctx, s.Pool, selectUserExams+` ORDER BY created_at DESC, id`, userID)
+	exams, err := postgres.QueryAll[openapi.Exam](ctx, s.Pool, selectUserExams+`
+		ORDER BY status <> 'planned', date DESC NULLS LAST, created_at DESC, type, id`, userID)
 	if err != nil {
 		return nil, fmt.Errorf("list exams of user %s: %w", userID, err)
 	}

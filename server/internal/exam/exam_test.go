@@ -55,7 +55,24 @@ func TestEditedExamKeepsItsReferral(t *testing.T) {
 	assert.Equal(t, expected, apitest.DecodeBody[openapi.Exam](t, response).Referral)
 }
 
-func TestExamsAreListedNewestFirst(t *testing.T) {
+func TestExamsAreListedPlannedFirstThenByLatestDate(t *testing.T) {
+	t.Parallel()
+	patient := apitest.NewServer(t).CreatePatient(t)
+	var expected []openapi.Exam
+	for _, body := range []string{
+		`{"type": "mri", "status": "planned"}`,
+		`{"type": "mri", "status": "done", "date": "2026-11-03"}`,
+		`{"type": "mri", "status": "reviewed", "date": "2019-05-20"}`,
+		`{"type": "mri", "status": "done"}`,
+	} {
+		expected = append(expected, apitest.DecodeBody[openapi.Exam](t, patient.Put(t, "/exams/"+uuid.NewString(), body)))
+		patient.Server.Clock.Advance(time.Hour)
+	}
+
+	assert.Equal(t, expected, listExams(t, patient))
+}
+
+func TestUndatedExamsAreListedNewestFirst(t *testing.T) {
 	t.Parallel()
 	patient := apitest.NewServer(t).CreatePatient(t)
 	older := patient.CreateExam(t)
