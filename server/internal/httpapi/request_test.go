@@ -131,7 +131,7 @@ func (s scenario) buildJSONBodies() map[string]any {
 		}}},
 		"saveTreatments": object{"changes": []object{{
 			"id": s.treatmentID, "updatedAt": now, "name": requestText, "dose": requestText, "schedule": "weekly", "active": true,
-			"startDate": "2027-01-01", "endDate": "2027-06-01", "weekday": 1, "reminderTime": "08:00",
+			"startDate": "2027-01-01", "endDate": "2027-06-01", "weekday": 1, "reminderTime": "08:00", "isDeleted": false,
 		}}},
 		"saveTreatmentLogs": object{"changes": []object{{
 			"treatmentId": s.treatmentID, "date": "2027-01-08", "updatedAt": now, "taken": true, "dose": requestText,
