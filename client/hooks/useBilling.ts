@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { AppError, getErrorCode } from '@/lib/errors/AppError';
+import { isSubscribed } from '@/lib/subscription/isSubscribed';
 import type { ReceiptInput, Subscription } from '@/services/api/generated';
 import { SUBSCRIPTION_QUERY_KEY } from '@/services/api/queryClient';
 
@@ -42,7 +43,7 @@ export function usePurchaseMutation() {
       // Asking the server first avoids charging someone who is offline or already subscribed.
       const { data: current } = await api.getSubscription();
       queryClient.setQueryData(SUBSCRIPTION_QUERY_KEY, current);
-      if (current.status === 'active' || current.status === 'grace') return 'subscribed';
+      if (isSubscribed(current)) return 'subscribed';
 
       switch (action) {
         case 'subscribe': {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
+import { isSubscribed } from '@/lib/subscription/isSubscribed';
 import type { Subscription } from '@/services/api/generated';
 import { SUBSCRIPTION_QUERY_KEY } from '@/services/api/queryClient';
 
@@ -21,7 +22,7 @@ export function useSubscriptionQuery() {
 export function useIsEntitled(): boolean {
   const { data } = useSubscriptionQuery();
   const hasEnded = useHasPassed(data?.entitledUntil);
-  return (data?.status === 'active' || data?.status === 'grace') && !hasEnded;
+  return data !== undefined && isSubscribed(data) && !hasEnded;
 }
 
 /** Returns a function that runs a premium action, or opens the paywall instead. */

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Banner } from '@/components/Banner';
 import { useIsEntitled, useSubscriptionQuery } from '@/hooks/useSubscription';
+import { isSubscribed } from '@/lib/subscription/isSubscribed';
 
 /** Renders nothing while she is entitled or her status is unknown. */
 export function RenewalBanner() {
@@ -9,7 +10,7 @@ export function RenewalBanner() {
   const { data: subscription, refetch } = useSubscriptionQuery();
   const isEntitled = useIsEntitled();
   if (isEntitled || !subscription) return null;
-  if (subscription.status === 'active' || subscription.status === 'grace') {
+  if (isSubscribed(subscription)) {
     return (
       <Banner
         tone="neutral"
