@@ -80,7 +80,9 @@ function LoadedAppointment({ appointment, onRefresh }: LoadedAppointmentProps) {
         />
       </Card>
       <AppointmentOutcome appointment={appointment} />
-      {centre && isStillUpcoming && <CentreMapCard centre={centre} />}
+      {centre && isStillUpcoming && (
+        <CentreMapCard centres={[centre]} selectedCentreId={centre.id} />
+      )}
       <AppointmentDetails
         appointment={appointment}
         now={now}

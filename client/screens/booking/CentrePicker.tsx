@@ -34,8 +34,12 @@ export function CentrePicker({ selectedCentre, onChange }: CentrePickerProps) {
     <QueryBoundary query={centresQuery} skeleton={[MAP_HEIGHTS.allCentres, 44, 214]}>
       {(centres) => (
         <Column gap="md">
-          {!selectedCentre && <CentreMapCard centres={centres} />}
-          {selectedCentre && !isCompact && <CentreMapCard centre={selectedCentre} />}
+          {!(selectedCentre && isCompact) && (
+            <CentreMapCard
+              centres={selectedCentre ? [selectedCentre] : centres}
+              selectedCentreId={selectedCentre?.id}
+            />
+          )}
           {selectedCentre ? (
             <Card>
               <ListRow
