@@ -1165,7 +1165,7 @@ components:
         reminderTime: { nullable: true, allOf: [{ $ref: '#/components/schemas/ReminderTime' }] }
         isDeleted:
           type: boolean
-          description: Present once deleted. The name, dose, reminder and logged doses are then erased.
+          description: Present once deleted. The name, dose and reminder are then erased, and no dose is taken.
     TreatmentChange:
       type: object
       description: The change that creates a treatment carries every required field of Treatment.

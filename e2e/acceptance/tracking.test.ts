@@ -103,7 +103,7 @@ test('a five-day period of last month is logged from Home in 9 taps', async ({ p
     .toMatchObject(dates.map((date) => ({ date, flow: 'medium' })));
 });
 
-test('a treatment that is added, taken and deleted offline leaves nothing to sync', async ({
+test('a treatment that is added, taken and deleted offline syncs without a refusal', async ({
   page,
   context,
 }) => {

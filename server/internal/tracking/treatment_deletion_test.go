@@ -29,8 +29,11 @@ func assertTreatmentIsErased(t *testing.T, patient *apitest.Client) {
 	treatments := listTreatments(t, patient)
 	require.Len(t, treatments, 1)
 	actual := treatments[0]
-	assert.Equal(t, []any{new(true), "Deleted", "", false, true},
-		[]any{actual.IsDeleted, actual.Name, actual.Dose, actual.Active, actual.ReminderTime.IsNull()})
+	assert.Equal(t, new(true), actual.IsDeleted)
+	assert.Equal(t, "Deleted", actual.Name)
+	assert.Empty(t, actual.Dose)
+	assert.False(t, actual.Active)
+	assert.True(t, actual.ReminderTime.IsNull())
 }
 
 func TestDeletionErasesTreatment(t *testing.T) {
